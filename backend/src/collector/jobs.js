@@ -1,0 +1,2 @@
+/** @type {import('../core/jobs.js').Job[]} */
+export const jobs = [];

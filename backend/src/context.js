@@ -1,0 +1,15 @@
+import { systemClock } from './core/clock.js';
+import { createDatabase } from './core/database.js';
+import { createLogger } from './core/logger.js';
+import { defineModels } from './models.js';
+
+/** Builds the dependencies that every process has. `services` adds to them or replaces them. */
+export function createContext(config, services = {}) {
+  return {
+    config,
+    db: createDatabase(config, defineModels),
+    clock: systemClock,
+    logger: services.logger ?? createLogger(config),
+    ...services,
+  };
+}

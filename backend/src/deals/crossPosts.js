@@ -1,0 +1,62 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { groupBy } from 'es-toolkit';
+import { updateRows } from '../core/bulkWrites.js';
+
+const CROSS_POST_WINDOW_MS = millisecondsInDay;
+
+function canJoinGroup(deal, group) {
+  const isWithinWindow = deal.postedAt - group[0].postedAt <= CROSS_POST_WINDOW_MS;
+  return isWithinWindow && group.every(({ sourceId }) => sourceId !== deal.sourceId);
+}
+
+function splitIntoGroups(dealsOfOneOffer) {
+  const groups = [];
+  for (const deal of dealsOfOneOffer) {
+    const group = groups.findLast((candidate) => canJoinGroup(deal, candidate));
+    if (group) group.push(deal);
+    else groups.push([deal]);
+  }
+  return groups;
+}
+
+/**
+ * Maps the id of each cross-posted deal to its group's id, which is the id of the group's first
+ * post. `deals` must be ordered oldest first.
+ */
+export function assignCrossPostGroups(deals) {
+  const candidates = deals.filter(
+    (deal) => deal.status !== 'deleted' && deal.productId && deal.mallName && deal.price !== null,
+  );
+  const dealsByOffer = groupBy(
+    candidates,
+    ({ productId, price, mallName }) => `${productId}/${price}/${mallName}`,
+  );
+  const groups = Object.values(dealsByOffer)
+    .flatMap(splitIntoGroups)
+    .filter((group) => group.length > 1);
+  return new Map(groups.flatMap((group) => group.map((deal) => [deal.id, group[0].id])));
+}
+
+/** Recomputes the cross-post groups of the products' deals, and of deals that just left them. */
+export async function groupCrossPosts({ db }, productIds, transaction) {
+  const columns =
+    'id, sequence, source_id, product_id, mall_name, price, status, posted_at, cross_post_group_id';
+  const deals = await db.select(
+    `WITH linked AS (SELECT ${columns} FROM deals WHERE product_id = ANY($productIds::uuid[]))
+     SELECT * FROM linked
+     UNION ALL
+     SELECT ${columns} FROM deals
+     WHERE product_id IS NULL AND cross_post_group_id = ANY(ARRAY(
+       SELECT DISTINCT cross_post_group_id FROM linked
+     ))
+     ORDER BY posted_at, sequence`,
+    { productIds },
+    transaction,
+  );
+  const groupIds = assignCrossPostGroups(deals);
+  const getGroupId = (deal) => groupIds.get(deal.id) ?? null;
+  const changedRows = deals
+    .filter((deal) => getGroupId(deal) !== deal.crossPostGroupId)
+    .map((deal) => ({ id: deal.id, crossPostGroupId: getGroupId(deal) }));
+  await updateRows(db.Deal, changedRows, transaction);
+}

@@ -1,0 +1,11 @@
+import { defineCoreModels } from './core/models.js';
+import { defineDealModels } from './deals/models.js';
+import { defineProductModels } from './products/models.js';
+
+export function defineModels(sequelize) {
+  return {
+    ...defineCoreModels(sequelize),
+    ...defineDealModels(sequelize),
+    ...defineProductModels(sequelize),
+  };
+}
