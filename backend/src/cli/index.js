@@ -1,0 +1,17 @@
+import { Command } from 'commander';
+import { runMain } from '../core/runMain.js';
+import { createExportCommand } from './exportCommand.js';
+import { createMigrateCommand } from './migrateCommand.js';
+
+const program = new Command('npm run cli --')
+  .description("Salgak's operator commands. Those that use the database read DATABASE_URL.")
+  .addCommand(createMigrateCommand())
+  .addCommand(createExportCommand());
+
+// A consumer such as `head` may close the pipe before the output ends.
+process.stdout.on('error', (error) => {
+  if (error.code !== 'EPIPE') throw error;
+  process.exit();
+});
+
+await runMain(() => program.parseAsync());
