@@ -1,0 +1,78 @@
+import { sum } from 'es-toolkit';
+import {
+  DEVICE_WORDS,
+  PACKAGE_COUNT_WORDS,
+  PIECE_COUNT_WORDS,
+  PORTION_COUNT_WORDS,
+  SIZE_UNITS,
+} from './vocabulary.js';
+
+const COUNT_KINDS = new Map([
+  ...PACKAGE_COUNT_WORDS.map((word) => [word, 'package']),
+  ...PIECE_COUNT_WORDS.map((word) => [word, 'piece']),
+  ...PORTION_COUNT_WORDS.map((word) => [word, 'portion']),
+]);
+
+const UNIT = [...Object.keys(SIZE_UNITS), ...COUNT_KINDS.keys()]
+  .sort((first, second) => second.length - first.length)
+  .join('|');
+const NUMBER = String.raw`\d{1,5}(?:\.\d{1,3})?`;
+// A digit that follows a Latin letter belongs to a model code, unless the letter ends a unit.
+const NUMBER_START = String.raw`(?:(?<![a-z\d]|\d\.|[a-z]-)|(?<=\d(?:k?g|m?l|p|t|ea)))`;
+// A unit ends its word, or is followed by a multiplier or a suffix such as "씩".
+const UNIT_END = String.raw`(?:(?<=[a-z])(?![a-z])|(?![a-z가-힣])|(?=x\s*\d|씩|총|외|내외|세트|묶음|구성|짜리|골라))`;
+
+const QUANTITY_PATTERN = new RegExp(
+  String.raw`(?:(?<![가-힣])(?<scope>각|합|개당|팩당)\s*|(?<total>총)\s*)?` +
+    String.raw`(?:(?<multiplier>\*|${NUMBER_START}x)\s*|${NUMBER_START})` +
+    String.raw`(?<amount>${NUMBER}(?:\s*[~-]\s*${NUMBER}|(?:\s*\+\s*${NUMBER}){1,5})?)(?![\d]|\.\d)` +
+    String.raw`(?:\s*(?<unit>${UNIT})${UNIT_END})?`,
+  'g',
+);
+
+const MAX_BARE_COUNT = 200;
+
+function classifyQuantity({ unit, multiplier, amount }, nextText, isDevice) {
+  if (unit in SIZE_UNITS) return isDevice && unit === 'g' ? null : 'size';
+  if (unit) return isDevice && /^[tp]$/.test(unit) ? null : COUNT_KINDS.get(unit);
+  const isBonus = amount.includes('+') && !/^\s*(?:[gtm]b?\b|등급)/.test(nextText);
+  const isFactor = multiplier && !isDevice && !/^[a-z가-힣]/.test(nextText);
+  return isBonus || isFactor ? 'package' : null;
+}
+
+function parseQuantity(match, isDevice) {
+  const { scope, total, multiplier, amount, unit } = match.groups;
+  const end = match.index + match[0].length;
+  const kind = classifyQuantity(match.groups, match.input.slice(end), isDevice);
+  const numbers = amount.split(/[+~-]/).map(Number);
+  const isRange = /[~-]/.test(amount);
+  const number = isRange ? numbers[0] : sum(numbers);
+  const value = Math.round(number * (SIZE_UNITS[unit]?.factor ?? 1) * 1000) / 1000;
+  if (!kind || value === 0) return null;
+  if (kind !== 'size' && !Number.isInteger(value)) return null;
+  if (!unit && value > MAX_BARE_COUNT) return null;
+
+  return {
+    kind,
+    value,
+    unit: SIZE_UNITS[unit]?.unit ?? unit ?? null,
+    start: match.index,
+    end,
+    isRange,
+    isSum: amount.includes('+'),
+    isFactor: Boolean(multiplier),
+    isTotal: Boolean(total) || scope === '합',
+    isPerItem: Boolean(scope) && scope !== '합',
+  };
+}
+
+/**
+ * Finds the weights, volumes and counts in lower-case `text`, in order. `kind` is 'size' (with
+ * `value` in g or ml), 'package', 'piece' or 'portion'. A range has the value of its lower end.
+ */
+export function findQuantities(text) {
+  const isDevice = DEVICE_WORDS.some((word) => text.includes(word));
+  return [...text.matchAll(QUANTITY_PATTERN)]
+    .map((match) => parseQuantity(match, isDevice))
+    .filter(Boolean);
+}
