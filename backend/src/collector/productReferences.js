@@ -1,0 +1,9 @@
+/** One function per subject that stores product ids which `refreshProducts` does not rebuild. */
+const MOVE_FUNCTIONS = [];
+
+/** Points every row that references the source product at the target product. */
+export async function moveProductReferences(context, { sourceId, targetId }, transaction) {
+  for (const moveRows of MOVE_FUNCTIONS) {
+    await moveRows(context, { sourceId, targetId }, transaction);
+  }
+}
