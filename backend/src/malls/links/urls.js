@@ -1,0 +1,16 @@
+/** Parses `text` as an http(s) URL, relative to `baseUrl` if given. Returns null for anything else. */
+export function parseHttpUrl(text, baseUrl) {
+  if (typeof text !== 'string' || text.trim() === '') return null;
+  const url = URL.parse(text, baseUrl);
+  return url?.protocol === 'https:' || url?.protocol === 'http:' ? url : null;
+}
+
+export function isInDomain(url, domain) {
+  return url.hostname === domain || url.hostname.endsWith(`.${domain}`);
+}
+
+/** Looks a query parameter up case-insensitively: malls accept both `goodscode` and `goodsCode`. */
+export function getQueryParameter(url, name) {
+  const entry = [...url.searchParams].find(([key]) => key.toLowerCase() === name.toLowerCase());
+  return entry?.[1].trim() || null;
+}
