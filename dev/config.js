@@ -3,6 +3,9 @@ import { parseConfig } from '../backend/src/core/config.js';
 
 /** Values for the variables that production requires an operator to set. */
 export const DEV_ENVIRONMENT = {
+  AUTH_SECRET: 'development-secret-that-protects-nothing',
+  SMTP_URL: 'smtp://127.0.0.1:2525',
+  MAIL_FROM: 'no-reply@salgak.example',
   FEED_CACHE_TTL_MS: '0',
 };
 

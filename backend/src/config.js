@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { accountConfigShape } from './accounts/config.js';
 import { baseConfigShape, httpServerConfigShape } from './core/config.js';
 import { feedConfigShape } from './deals/config.js';
 
@@ -8,6 +9,7 @@ export const apiConfigSchema = z.object({
   ...baseConfigShape,
   ...httpServerConfigShape,
   ...feedConfigShape,
+  ...accountConfigShape,
 });
 
 export const workerConfigSchema = z.object({

@@ -1,9 +1,11 @@
+import { defineAccountModels } from './accounts/models.js';
 import { defineCoreModels } from './core/models.js';
 import { defineDealModels } from './deals/models.js';
 import { defineProductModels } from './products/models.js';
 
 export function defineModels(sequelize) {
   return {
+    ...defineAccountModels(sequelize),
     ...defineCoreModels(sequelize),
     ...defineDealModels(sequelize),
     ...defineProductModels(sequelize),
