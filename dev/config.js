@@ -6,6 +6,7 @@ export const DEV_ENVIRONMENT = {
   AUTH_SECRET: 'development-secret-that-protects-nothing',
   SMTP_URL: 'smtp://127.0.0.1:2525',
   MAIL_FROM: 'no-reply@salgak.example',
+  CRAWLER_CONTACT: 'crawler@salgak.example',
   FEED_CACHE_TTL_MS: '0',
 };
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { accountConfigShape } from './accounts/config.js';
 import { baseConfigShape, httpServerConfigShape } from './core/config.js';
+import { fetcherConfigShape } from './core/http/config.js';
 import { feedConfigShape } from './deals/config.js';
 
 export const cliConfigSchema = z.object(baseConfigShape);
@@ -14,4 +15,5 @@ export const apiConfigSchema = z.object({
 
 export const workerConfigSchema = z.object({
   ...baseConfigShape,
+  ...fetcherConfigShape,
 });

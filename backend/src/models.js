@@ -1,4 +1,5 @@
 import { defineAccountModels } from './accounts/models.js';
+import { defineHttpModels } from './core/http/models.js';
 import { defineCoreModels } from './core/models.js';
 import { defineDealModels } from './deals/models.js';
 import { defineProductModels } from './products/models.js';
@@ -8,6 +9,7 @@ export function defineModels(sequelize) {
     ...defineAccountModels(sequelize),
     ...defineCoreModels(sequelize),
     ...defineDealModels(sequelize),
+    ...defineHttpModels(sequelize),
     ...defineProductModels(sequelize),
   };
 }
