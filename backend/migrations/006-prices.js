@@ -1,0 +1,58 @@
+export const up = ({ context: sequelize }) =>
+  sequelize.query(`
+    CREATE TABLE seller_offers (
+      product_id      uuid NOT NULL REFERENCES products ON DELETE CASCADE,
+      item_key        text NOT NULL,
+      mall_name       text NOT NULL,
+      url             text NOT NULL,
+      price           integer CHECK (price >= 0),
+      shipping_fee    integer CHECK (shipping_fee >= 0),
+      price_exclusion text,
+      checked_at      timestamptz NOT NULL,
+      -- Every eligible observation as {Unix time in minutes, price, shipping fee}, so that a
+      -- history is read from one row.
+      observations    integer[][] NOT NULL DEFAULT '{}',
+      voided_prices   integer[] NOT NULL DEFAULT '{}',
+      PRIMARY KEY (product_id, item_key)
+    );
+    CREATE INDEX seller_offers_by_item ON seller_offers (item_key);
+
+    CREATE TABLE price_points (
+      product_id  uuid NOT NULL REFERENCES products ON DELETE CASCADE,
+      observed_at date NOT NULL,
+      mall_name   text NOT NULL,
+      price       integer NOT NULL CHECK (price > 0),
+      PRIMARY KEY (product_id, observed_at, mall_name)
+    );
+
+    CREATE TABLE verdicts (
+      product_id  uuid PRIMARY KEY REFERENCES products ON DELETE CASCADE,
+      level       text NOT NULL CHECK (level IN ('good', 'fair', 'wait')),
+      line        text NOT NULL CHECK (char_length(line) <= 60),
+      computed_at timestamptz NOT NULL
+    ) WITH (fillfactor = 70);
+
+    CREATE TABLE price_drops (
+      product_id   uuid PRIMARY KEY REFERENCES products ON DELETE CASCADE,
+      old_price    integer NOT NULL,
+      new_price    integer NOT NULL,
+      basis_points integer NOT NULL,
+      mall_name    text NOT NULL,
+      low_badge    text CHECK (low_badge IN ('new', 'tie')),
+      dropped_at   timestamptz NOT NULL
+    );
+    CREATE INDEX price_drops_largest ON price_drops (basis_points, product_id);
+
+    CREATE TABLE price_refreshes (
+      product_id      uuid PRIMARY KEY REFERENCES products ON DELETE CASCADE,
+      point_count     integer NOT NULL,
+      points_checksum text NOT NULL,
+      next_refresh_at timestamptz
+    );
+    CREATE INDEX price_refreshes_due ON price_refreshes (next_refresh_at)
+      WHERE next_refresh_at IS NOT NULL;
+
+    -- Finds the deals that left their product since the last refresh.
+    CREATE INDEX deals_with_orphaned_badges ON deals (id)
+      WHERE product_id IS NULL AND coalesce(verdict_level, low_badge, price_exclusion) IS NOT NULL;
+  `);
