@@ -1,37 +1,70 @@
-import { partition, sumBy } from 'es-toolkit';
+import { partition, sumBy, uniq } from 'es-toolkit';
 import { removeGifts } from './gifts.js';
+import { getTotalSize, parseItems } from './items.js';
 import { findQuantities } from './quantities.js';
 
-const isSize = ({ kind }) => kind === 'size';
+const TOTAL_TOLERANCE = 0.05;
 
-/** Multiplies nested counts ("30롤 2팩"), skipping one that restates the others ("1+1 2팩"). */
-function multiplyCounts(counts) {
-  return counts.reduce(
-    (product, { value, isFactor }) => (value === product && !isFactor ? product : product * value),
-    1,
-  );
+function normalizeName(name) {
+  return name
+    .replace(/[™®]/g, '')
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/(?<=\d),(?=\d{3})/g, '')
+    .replace(/[×✕]/g, '*');
 }
 
-function parsePart(quantities) {
-  const [sizes, allCounts] = partition(quantities, isSize);
-  const counts = allCounts.filter(({ kind }) => kind !== 'portion');
+function summarizeItems(items) {
+  const isSized = items.length > 0 && items.every(({ unitSize }) => unitSize !== null);
+  // Pieces of different things ("면도기 1개 + 날 8개") and alternatives ("1kg/2kg") do not add up.
+  const canAdd = (item) =>
+    item.isAdded && item.unit === items[0].unit && (isSized || !item.isNamed);
   return {
-    unit: sizes[0]?.unit ?? 'piece',
-    unitSize: sizes[0]?.value ?? null,
-    count: multiplyCounts(counts),
-    isExact: sizes.length <= 1 && [...sizes, ...counts].every(({ isRange }) => !isRange),
+    unit: items.find(({ unitSize }) => unitSize !== null)?.unit ?? 'piece',
+    unitSizes: uniq(items.flatMap(({ unitSize }) => unitSize ?? [])).sort((a, b) => a - b),
+    count: items.length > 0 ? sumBy(items, ({ count }) => count) : null,
+    totalSize: isSized ? sumBy(items, getTotalSize) : null,
+    isExact: items.every(({ isExact }) => isExact) && items.slice(1).every(canAdd),
   };
 }
 
+function applyTotalCount(amount, { value: count }) {
+  const isUniform = amount.unitSizes.length === 1 && amount.totalSize !== null;
+  const totalSize = isUniform ? amount.unitSizes[0] * count : amount.totalSize;
+  return { ...amount, count, totalSize, isExact: amount.isExact || amount.unit === 'piece' };
+}
+
+function applyTotalSize(amount, { value: totalSize, unit, isRange }) {
+  if (amount.unitSizes.length > 1) return { ...amount, totalSize };
+  const unitSize = amount.unitSizes[0] ?? totalSize / (amount.count ?? 1);
+  const count = Math.round(totalSize / unitSize);
+  // Totals are rounded: "170g 6팩 (총 1kg)".
+  const isConsistent = Math.abs(count * unitSize - totalSize) <= TOTAL_TOLERANCE * totalSize;
+  if (!isConsistent) return { ...amount, totalSize, isExact: false };
+  return { unit, unitSizes: [unitSize], count, totalSize: count * unitSize, isExact: !isRange };
+}
+
+function applyTotal(amount, total) {
+  if (total.kind === 'size') return applyTotalSize(amount, total);
+  const isInsidePackages = amount.unit !== 'piece' && total.kind !== 'package';
+  return isInsidePackages ? amount : applyTotalCount(amount, total);
+}
+
+/**
+ * Parses how much a product name offers. A stated total ("총 48개") replaces the arithmetic.
+ *
+ * `text` is the normalized name without gifts, and `quantities` are spans of it. `amount.count` is
+ * null when the name has no quantity. `amount.isExact` is false when the figures can tell products
+ * apart but cannot give a unit price.
+ */
 export function parseContents(name) {
-  const text = removeGifts(
-    name
-      .normalize('NFKC')
-      .toLowerCase()
-      .replace(/(?<=\d),(?=\d{3})/g, '')
-      .replaceAll('×', '*'),
+  const text = removeGifts(normalizeName(name));
+  const quantities = findQuantities(text);
+  const [totals, terms] = partition(
+    quantities.filter(({ kind, isPerItem }) => kind === 'size' || !isPerItem),
+    ({ isTotal }) => isTotal,
   );
-  const quantities = findQuantities(text.replace(/\([^)]*\)/g, ' ')).filter((q) => !q.isTotal);
-  const parts = quantities.length > 0 ? [parsePart(quantities)] : [];
-  return { parts: /\D\s*\+/.test(text) ? [] : parts, count: sumBy(parts, (part) => part.count) };
+  const items = parseItems(terms, text);
+  return { text, quantities, items, amount: totals.reduce(applyTotal, summarizeItems(items)) };
 }

@@ -61,6 +61,7 @@ function parseQuantity(match, isDevice) {
     isRange,
     isSum: amount.includes('+'),
     isFactor: Boolean(multiplier),
+    isNote: match.input.lastIndexOf('(', match.index) > match.input.lastIndexOf(')', match.index),
     isTotal: Boolean(total) || scope === '합',
     isPerItem: Boolean(scope) && scope !== '합',
   };

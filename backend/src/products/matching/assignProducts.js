@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { compact, orderBy } from 'es-toolkit';
+import { describeProduct } from '../describeProduct.js';
+import { areContradictory, scoreMatch } from '../identity/compareKeys.js';
+import { createKey, recordEvidence } from './keys.js';
+
+const MAX_EXEMPLAR_COUNT = 8;
+
+/**
+ * @typedef {object} Catalog The part of the catalogue that a batch can touch, changed in place.
+ * @property {Map<string, object>} keys By key id.
+ * @property {Map<string, object[]>} exemplars By product id. A product without keys has no entry.
+ * @property {object[]} newProducts
+ * @property {Map<string, string>} resolvedDeals Product ids of deals that were pending, by deal id.
+ */
+
+function attachKey(catalog, key, productId) {
+  const exemplars = catalog.exemplars.get(productId) ?? [];
+  const isExemplar = exemplars.length < MAX_EXEMPLAR_COUNT;
+  if (isExemplar) catalog.exemplars.set(productId, [...exemplars, key]);
+  if (key.pendingDealId) catalog.resolvedDeals.set(key.pendingDealId, productId);
+  Object.assign(key, { productId, pendingDealId: null, isExemplar });
+}
+
+/**
+ * Keeps a vague title from chaining two products: `key` matches `member`, and must not contradict
+ * the rest of its product. Exemplars that contradict `member` too were merged by a moderator.
+ */
+function canJoin(catalog, key, member) {
+  return catalog.exemplars
+    .get(member.productId)
+    .every((exemplar) => !areContradictory(key, exemplar) || areContradictory(member, exemplar));
+}
+
+function findMatches(catalog, key, candidateIds) {
+  const matches = compact(candidateIds.map((id) => catalog.keys.get(id)))
+    .map((candidate) => ({ candidate, score: scoreMatch(key, candidate) }))
+    .filter(({ score }) => score > 0);
+  return orderBy(matches, ['score'], ['desc']).map(({ candidate }) => candidate);
+}
+
+function findVacantProductId(catalog, { previousProductId }) {
+  return catalog.exemplars.has(previousProductId) ? undefined : previousProductId;
+}
+
+function addProduct(catalog, keys, category) {
+  const product = { id: randomUUID(), ...describeProduct(keys), category };
+  catalog.newProducts.push(product);
+  return product.id;
+}
+
+function chooseProductId(catalog, listing, key, matches) {
+  const member = matches.find((match) => match.productId && canJoin(catalog, key, match));
+  const existingId = member?.productId ?? findVacantProductId(catalog, listing);
+  if (existingId) return existingId;
+
+  const pendingMatch = matches.find((match) => !match.productId);
+  const isConfirmed = listing.isPinned || key.pendingDealId || pendingMatch;
+  return isConfirmed ? addProduct(catalog, compact([pendingMatch, key]), listing.category) : null;
+}
+
+function assignKey(catalog, listing, key) {
+  const matches = findMatches(catalog, key, listing.candidateIds);
+  const productId = chooseProductId(catalog, listing, key, matches);
+  if (!productId) {
+    key.pendingDealId = listing.dealId;
+    return;
+  }
+  attachKey(catalog, key, productId);
+  for (const match of matches) {
+    if (!match.productId && canJoin(catalog, match, key)) attachKey(catalog, match, productId);
+  }
+}
+
+function assignListing(catalog, listing) {
+  const key = catalog.keys.get(listing.keyId) ?? createKey(listing);
+  catalog.keys.set(key.id, key);
+  recordEvidence(key, listing);
+  key.isPinned ||= Boolean(listing.isPinned);
+  if (key.productId) return;
+
+  if (listing.isPinned && listing.previousProductId)
+    attachKey(catalog, key, listing.previousProductId);
+  else assignKey(catalog, listing, key);
+}
+
+/**
+ * Matches the listings in order, and returns a product id or null for each.
+ *
+ * @param {Catalog} catalog
+ */
+export function assignProducts(catalog, listings) {
+  for (const listing of listings) assignListing(catalog, listing);
+  return listings.map(({ keyId }) => catalog.keys.get(keyId).productId);
+}

@@ -1,0 +1,64 @@
+import { compact, groupBy, isEqual, uniq, uniqBy } from 'es-toolkit';
+import { updateRows, upsertRows } from '../../core/bulkWrites.js';
+import { findConflict } from '../identity/conflicts.js';
+import { assignProducts } from './assignProducts.js';
+import { indexListings } from './candidateIndex.js';
+
+/** Returns the products that the listings might join. Most candidates are ruled out cheaply. */
+function listReachableProductIds(listings, keys) {
+  const keysById = new Map(keys.map((key) => [key.id, key]));
+  const productIds = listings.flatMap(({ keyId, signature, candidateIds, previousProductId }) => {
+    // A key keeps the signature of its first listing.
+    if (!keysById.has(keyId)) keysById.set(keyId, { signature });
+    const candidates = candidateIds
+      .map((id) => keysById.get(id))
+      .filter(
+        (key) => key?.productId && !findConflict(keysById.get(keyId).signature, key.signature),
+      );
+    return [previousProductId, ...candidates.map((key) => key.productId)];
+  });
+  return uniq(compact(productIds));
+}
+
+async function loadCatalog({ db }, listings, transaction) {
+  const candidates = await db.select(
+    'SELECT * FROM product_keys WHERE id = ANY($keyIds::bigint[])',
+    { keyIds: uniq(listings.flatMap(({ keyId, candidateIds }) => [keyId, ...candidateIds])) },
+    transaction,
+  );
+  const exemplars = await db.select(
+    'SELECT * FROM product_keys WHERE product_id = ANY($productIds::uuid[]) AND is_exemplar',
+    { productIds: listReachableProductIds(listings, candidates) },
+    transaction,
+  );
+  const keys = uniqBy([...exemplars, ...candidates], (key) => key.id);
+  return {
+    keys: new Map(keys.map((key) => [key.id, key])),
+    exemplars: new Map(Object.entries(groupBy(exemplars, (key) => key.productId))),
+    newProducts: [],
+    resolvedDeals: new Map(),
+  };
+}
+
+/**
+ * Returns a product id or null for each listing. Stores their keys, creates products, and links
+ * earlier deals that were waiting for a second listing. The number of queries is constant.
+ */
+export async function matchListings(context, listings, transaction) {
+  if (listings.length === 0) return [];
+  const { db } = context;
+  const indexedListings = await indexListings(context, listings, transaction);
+  const catalog = await loadCatalog(context, indexedListings, transaction);
+  const storedKeys = new Map([...catalog.keys].map(([id, key]) => [id, { ...key }]));
+
+  const productIds = assignProducts(catalog, indexedListings);
+
+  const changedKeys = [...catalog.keys.values()].filter(
+    (key) => !isEqual(key, storedKeys.get(key.id)),
+  );
+  const resolvedDeals = [...catalog.resolvedDeals].map(([id, productId]) => ({ id, productId }));
+  await upsertRows(db.Product, catalog.newProducts, transaction);
+  await upsertRows(db.ProductKey, changedKeys, transaction);
+  await updateRows(db.Deal, resolvedDeals, transaction);
+  return productIds;
+}

@@ -1,0 +1,84 @@
+import { last, partition, sumBy } from 'es-toolkit';
+import { combineCounts, isInnerCount } from './counts.js';
+
+// "+ 80ml 2개" beside three large bottles is a sample, whether or not the title says so.
+const MAX_SAMPLE_SHARE = 0.1;
+
+const isSize = ({ kind }) => kind === 'size';
+
+export const getTotalSize = ({ unitSize, count }) => unitSize * count;
+
+/** A plus sign or a second size starts the quantities of another item. */
+function groupByItem(quantities, text) {
+  const groups = [];
+  for (const quantity of quantities) {
+    const members = last(groups)?.members;
+    const gap = members ? text.slice(last(members).end, quantity.start) : '';
+    const isAdded = gap.includes('+');
+    if (!members || isAdded || (isSize(quantity) && members.some(isSize))) {
+      groups.push({ members: [quantity], isAdded, isNamed: /\p{L}/u.test(gap) });
+    } else {
+      members.push(quantity);
+    }
+  }
+  return groups;
+}
+
+/** In "12개입 468g x 2개" the size is of the package, so what the package holds is no factor. */
+function selectCounts(counts, size) {
+  if (!size || counts.every(({ start }) => start < size.start)) return counts;
+  const describesPackage = (count) => isInnerCount(count) || count.kind === 'piece';
+  return counts.filter((count) => count.start > size.start || !describesPackage(count));
+}
+
+function parseItem({ members, isAdded, isNamed }) {
+  const [sizes, allCounts] = partition(members, isSize);
+  const [portions, unitCounts] = partition(allCounts, ({ kind }) => kind === 'portion');
+  // The grams of wet wipes ("70g 100매") are the weight of the fabric per square metre.
+  const size = unitCounts.some(({ unit }) => unit?.startsWith('매')) ? undefined : sizes[0];
+  const counts = size || unitCounts.length > 0 ? selectCounts(unitCounts, size) : portions;
+  const mayBeOfWhole = (count) =>
+    count.kind === 'piece' || (isInnerCount(count) && count.start < size.start);
+
+  return {
+    unit: size?.unit ?? 'piece',
+    unitSize: size?.value ?? null,
+    count: combineCounts(counts),
+    countWord: last(counts)?.unit ?? null,
+    isAdded,
+    isNamed,
+    isExact:
+      ![size, ...counts].some((entry) => entry?.isRange) && !(size && counts.some(mayBeOfWhole)),
+  };
+}
+
+/** "190ml 24팩 + 24팩" and "콜라 24캔 + 사이다 355ml 24캔" state a shared size once. */
+function inheritSize(item, index, items) {
+  if (item.unitSize !== null) return item;
+  const isContainer = !/^(?:개|입|개입)$/.test(item.countWord);
+  const donor = items.find(
+    ({ unitSize, countWord }) => unitSize !== null && countWord === item.countWord,
+  );
+  const canInherit = donor && (isContainer || (item.isAdded && !item.isNamed));
+  return canInherit ? { ...item, unit: donor.unit, unitSize: donor.unitSize } : item;
+}
+
+/** "2kg (1kg + 1kg)" and "500g 4팩 (2kg)" state the same contents twice. Keeps the detail. */
+function removeRestatement(items) {
+  if (items.length < 2 || items.some(({ unitSize }) => unitSize === null)) return items;
+  const isSumOf = (item, others) => getTotalSize(item) === sumBy(others, getTotalSize);
+  const [head, tail] = [items.slice(0, -1), items.slice(1)];
+  if (!last(items).isAdded && last(items).count === 1 && isSumOf(last(items), head)) return head;
+  return !items[1].isAdded && isSumOf(items[0], tail) ? tail : items;
+}
+
+function isSample(item, mainItem) {
+  if (!item.isAdded || item.unitSize === null || item.unitSize === mainItem.unitSize) return false;
+  return getTotalSize(item) <= MAX_SAMPLE_SHARE * getTotalSize(mainItem);
+}
+
+/** Groups the quantities found in `text` into the items of a bundle. Most names have one item. */
+export function parseItems(quantities, text) {
+  const items = removeRestatement(groupByItem(quantities, text).map(parseItem).map(inheritSize));
+  return items.filter((item) => !isSample(item, items[0]));
+}
