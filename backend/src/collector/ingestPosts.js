@@ -1,7 +1,15 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact, union } from 'es-toolkit';
+import { enqueueDealAlerts } from '../alerts/enqueueChecks.js';
 import { lockCatalog } from '../core/locks.js';
 import { storeDeals } from '../deals/storeDeals.js';
+import { matchDeals, needsMatching } from '../products/matchDeals.js';
 import { propagateDealChanges } from './propagateChanges.js';
+
+const ALERT_INPUT_FIELDS = ['searchText', 'price', 'status', 'mallItemKey'];
+
+function needsAlertCheck({ deal, previous }) {
+  return !previous || ALERT_INPUT_FIELDS.some((field) => deal[field] !== previous[field]);
+}
 
 /**
  * Takes posts through the whole pipeline: store, match, price, alert. With `isSilent`, nobody is
@@ -13,7 +21,16 @@ export async function ingestPosts(context, { posts, isSilent = false }, transact
   await lockCatalog(context, transaction);
   const changes = await storeDeals(context, { posts, isSilent }, transaction);
 
-  const productIds = uniq(compact(changes.map(({ previous }) => previous?.productId)));
+  const dealsToMatch = changes.filter(needsMatching).map(({ deal }) => deal);
+  const productIds = union(
+    await matchDeals(context, dealsToMatch, transaction),
+    compact(changes.map(({ previous }) => previous?.productId)),
+  );
   await propagateDealChanges(context, { productIds, isSilent }, transaction);
+
+  if (!isSilent) {
+    const dealIds = changes.filter(needsAlertCheck).map(({ deal }) => deal.id);
+    await enqueueDealAlerts(context, dealIds, transaction);
+  }
   return changes;
 }

@@ -15,8 +15,9 @@ export const POOL_CONCURRENCY = {
   polls: 8,
   visits: 4,
   observations: 4,
-  alerts: 2,
-  pushes: 4,
+  alerts: 4,
+  iosPushes: 10,
+  androidPushes: 10,
   maintenance: 2,
 };
 
