@@ -22,7 +22,8 @@ function listModelColumns() {
 
 function listDatabaseColumns() {
   return db.select(`
-    SELECT relname AS table, attname AS column, format_type(atttypid, NULL) AS type,
+    SELECT relname AS table, attname AS column,
+      replace(format_type(atttypid, NULL), ' without time zone', '') AS type,
       attnotnull AS is_required
     FROM pg_attribute JOIN pg_class ON pg_class.oid = attrelid
     WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND relname <> 'migrations'

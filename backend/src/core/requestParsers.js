@@ -19,10 +19,17 @@ export function parseQueryString(text) {
   return omitBy(query, (value) => value === '');
 }
 
-export const parseJsonBody = express.json({
-  limit: MAX_BODY_SIZE,
-  reviver(key, value) {
-    assertStorableText(value);
-    return value;
-  },
-});
+function reviveValue(key, value) {
+  assertStorableText(value);
+  return value;
+}
+
+// The body parser strips every property but the message from an error that a reviver throws.
+function restoreValidationError(error, request, response, next) {
+  next(error instanceof ValidationError ? new ValidationError(error.message) : error);
+}
+
+export const parseJsonBody = [
+  express.json({ limit: MAX_BODY_SIZE, reviver: reviveValue }),
+  restoreValidationError,
+];
