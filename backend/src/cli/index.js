@@ -1,11 +1,18 @@
 import { Command } from 'commander';
 import { runMain } from '../core/runMain.js';
 import { createExportCommand } from './exportCommand.js';
+import { createImportCommand } from './importCommand.js';
 import { createMigrateCommand } from './migrateCommand.js';
+import { createReadListCommand, createReadPostCommand } from './readBoardCommands.js';
+import { createReadMallCommand } from './readMallCommand.js';
 
 const program = new Command('npm run cli --')
   .description("Salgak's operator commands. Those that use the database read DATABASE_URL.")
   .addCommand(createMigrateCommand())
+  .addCommand(createImportCommand())
+  .addCommand(createReadListCommand())
+  .addCommand(createReadPostCommand())
+  .addCommand(createReadMallCommand())
   .addCommand(createExportCommand());
 
 // A consumer such as `head` may close the pipe before the output ends.

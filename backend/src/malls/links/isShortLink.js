@@ -3,6 +3,7 @@ import { parseHttpUrl } from './urls.js';
 const SHORT_LINK_HOSTS = new Set([
   '11st.kr',
   'a.aliexpress.com',
+  'al.wconcept.co.kr',
   'amzn.asia',
   'amzn.to',
   'bit.ly',

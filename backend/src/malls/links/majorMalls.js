@@ -1,11 +1,11 @@
 import { inPath, inQuery } from './idExtractors.js';
 
+const NAVER_STORE_PATH = /(smartstore|brand)\.naver\.com\/[\w-]+\/products\//;
+
 function buildNaverUrl(id, url) {
-  if (url.hostname.endsWith('shopping.naver.com')) {
-    return `https://smartstore.naver.com/main/products/${id}`;
-  }
-  const [, store] = url.pathname.split('/');
-  return `https://${url.hostname.replace(/^m\./, '')}/${store}/products/${id}`;
+  const storePath = (url.hostname + url.pathname).match(NAVER_STORE_PATH)?.[0];
+  // The store "main" redirects to whichever store sells the item.
+  return `https://${storePath ?? 'smartstore.naver.com/main/products/'}${id}`;
 }
 
 /**
@@ -67,7 +67,11 @@ export const MAJOR_MALLS = [
       'shopping.naver.com',
       'shoppinglive.naver.com',
     ],
-    extractors: [inPath(/^\/[\w-]+\/products\/(\d+)/), inPath(/^\/window-products\/[\w-]+\/(\d+)/)],
+    extractors: [
+      inPath(/^(?:\/[\w-]+)?\/products\/(\d+)/),
+      inQuery('p', /^\/inflow\/outlink\/product/),
+      inPath(/^\/window-products\/[\w-]+\/(\d+)/),
+    ],
     buildUrl: buildNaverUrl,
   },
   {
@@ -81,7 +85,7 @@ export const MAJOR_MALLS = [
     id: 'lotteon',
     name: '롯데온',
     domains: ['lotteon.com'],
-    extractors: [inPath(/^(?:\/[pm])?\/product\/(?:bundle\/)?([A-Z]{2}\w+)/)],
+    extractors: [inPath(/^(?:\/[pm])?\/product\/(?:bundle\/|spd\/)?([A-Z]{2}\w+)/)],
     buildUrl: (id, url) =>
       `https://www.lotteon.com/p/product/${url.pathname.includes('/bundle/') ? 'bundle/' : ''}${id}`,
     optionParameters: ['sitmNo'],

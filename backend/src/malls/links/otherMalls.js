@@ -18,7 +18,7 @@ export const OTHER_MALLS = [
   defineMall('동원몰', 'dongwonmall.com', inQuery('productId')),
   defineMall('떠리몰', 'thirtymall.com', inQuery('id', /^\/detail/)),
   defineMall('롯데홈쇼핑', 'lotteimall.com', inQuery('goods_no', /^\/goods\//)),
-  defineMall('아마존', 'amazon.co.jp', inPath(/\/(?:dp|gp\/product)\/(\w{10})\b/)),
+  defineMall('아마존재팬', 'amazon.co.jp', inPath(/\/(?:dp|gp\/product)\/(\w{10})\b/)),
   defineMall('아마존', 'amazon.com', inPath(/\/(?:dp|gp\/product)\/(\w{10})\b/)),
   defineMall('아이허브', 'iherb.com', inPath(/^\/pr\/(?:[^/]+\/)?(\d+)\/?$/)),
   defineMall('에픽게임즈', 'store.epicgames.com', inPath(/\/p\/([\w-]+)/)),
@@ -28,6 +28,6 @@ export const OTHER_MALLS = [
   defineMall('컨셉원', 'concepts1one.co.kr', inQuery('pno', /\/detail\.php/)),
   defineMall('컴퓨존', 'compuzone.co.kr', inQuery('ProductNo')),
   defineMall('코스트코', 'costco.co.kr', inPath(/\/p\/(\d+)/)),
-  defineMall('크림', 'kream.co.kr', inPath(/^\/products\/(\d+)/)),
+  defineMall('KREAM', 'kream.co.kr', inPath(/^\/products\/(\d+)/)),
   defineMall('현대Hmall', 'hmall.com', inQuery('slitmCd', /itemPtc/)),
 ];
