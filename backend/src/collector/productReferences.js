@@ -1,5 +1,7 @@
+import { moveWishes } from '../wishes/moveWishes.js';
+
 /** One function per subject that stores product ids which `refreshProducts` does not rebuild. */
-const MOVE_FUNCTIONS = [];
+const MOVE_FUNCTIONS = [moveWishes];
 
 /** Points every row that references the source product at the target product. */
 export async function moveProductReferences(context, { sourceId, targetId }, transaction) {
