@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { createMailer } from './accounts/mailer.js';
 import { createApp } from './app.js';
 import { apiConfigSchema } from './config.js';
 import { createContext } from './context.js';
@@ -11,7 +12,7 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 await runMain(async () => {
   const config = parseConfig(apiConfigSchema, process.env);
-  const context = createContext(config);
+  const context = createContext(config, { mailer: createMailer(config) });
   const { db, logger } = context;
   await assertMigrated(context);
 

@@ -1,10 +1,18 @@
+import { createAuthRouter } from './accounts/authRoutes.js';
+import { createAccountRouter } from './accounts/routes.js';
+import { createCommentRouter } from './comments/routes.js';
 import { createHealthRouter } from './core/healthRoutes.js';
 import { createFeedRouter } from './deals/routes.js';
+import { createWishRouter } from './wishes/routes.js';
 
 export function createRouters(context) {
   return [
     // The feed comes first, so that `/deals/new-count` is not taken for `/deals/:id`.
     createFeedRouter(context),
     createHealthRouter(context),
+    createAuthRouter(context),
+    createAccountRouter(context),
+    createCommentRouter(context),
+    createWishRouter(context),
   ];
 }

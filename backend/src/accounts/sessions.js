@@ -1,15 +1,15 @@
-import { addDays, differenceInSeconds } from 'date-fns';
+import { addHours, differenceInSeconds } from 'date-fns';
 import { AuthenticationError } from '../core/errors.js';
 import { issueTokens, verifyAccessToken, verifyRefreshToken } from './tokens.js';
 
-const SESSION_IDLE_DAYS = 90;
+const SESSION_IDLE_HOURS = 90 * 24;
 const ROTATION_GRACE_SECONDS = 60;
 
 const createExpiredError = () =>
   new AuthenticationError('로그인이 만료됐어요. 다시 로그인해 주세요.', 'session_expired');
 
 function buildLifetime(now) {
-  return { rotatedAt: now, expiresAt: addDays(now, SESSION_IDLE_DAYS) };
+  return { rotatedAt: now, expiresAt: addHours(now, SESSION_IDLE_HOURS) };
 }
 
 /** Signs `user` in and returns `{ accessToken, refreshToken }`. */

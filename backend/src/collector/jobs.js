@@ -1,2 +1,4 @@
+import { accountJobs } from './accounts/jobs.js';
+
 /** @type {import('../core/jobs.js').Job[]} */
-export const jobs = [];
+export const jobs = [...accountJobs];
