@@ -15,7 +15,6 @@ export const up = ({ context: sequelize }) =>
       voided_prices   integer[] NOT NULL DEFAULT '{}',
       PRIMARY KEY (product_id, item_key)
     );
-    CREATE INDEX seller_offers_by_item ON seller_offers (item_key);
 
     CREATE TABLE price_points (
       product_id  uuid NOT NULL REFERENCES products ON DELETE CASCADE,

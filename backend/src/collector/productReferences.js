@@ -1,7 +1,8 @@
+import { moveObservations } from '../prices/moveObservations.js';
 import { moveWishes } from '../wishes/moveWishes.js';
 
 /** One function per subject that stores product ids which `refreshProducts` does not rebuild. */
-const MOVE_FUNCTIONS = [moveWishes];
+const MOVE_FUNCTIONS = [moveObservations, moveWishes];
 
 /** Points every row that references the source product at the target product. */
 export async function moveProductReferences(context, { sourceId, targetId }, transaction) {

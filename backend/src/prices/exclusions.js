@@ -1,0 +1,16 @@
+/**
+ * Returns why the price of a deal or a mall observation is excluded from history, or null when it
+ * is eligible. Outliers depend on the history, so `buildHistory` finds those.
+ */
+export function getPriceExclusion(listing) {
+  if (listing.isPriceVoided) return 'voided';
+  if (listing.inStock === false) return 'sold_out';
+  if (listing.price == null) return listing.foreignPrice ? 'foreign_currency' : 'no_price';
+  if (listing.price === 0) return 'zero';
+  if (listing.isUsed) return 'used';
+  return listing.priceCondition ?? null;
+}
+
+export function isConditionalPrice(exclusion) {
+  return exclusion === 'card' || exclusion === 'membership';
+}

@@ -1,0 +1,29 @@
+const LATEST_COLUMNS = [
+  'mall_name',
+  'url',
+  'price',
+  'shipping_fee',
+  'price_exclusion',
+  'checked_at',
+];
+
+const keepLatest = (column) => `${column} = CASE
+  WHEN excluded.checked_at >= offer.checked_at THEN excluded.${column} ELSE offer.${column} END`;
+
+/** The columns that the `selectSql` of `buildOfferMergeSql` returns after the product id. */
+export const OFFER_COLUMNS = ['item_key', ...LATEST_COLUMNS, 'observations', 'voided_prices'].join(
+  ', ',
+);
+
+/**
+ * Builds the statement that inserts the offers of `selectSql`. Where an offer exists, the later
+ * check gives its current state, and the observations and voided prices of both are kept.
+ */
+export function buildOfferMergeSql(selectSql) {
+  return `
+    INSERT INTO seller_offers AS offer (product_id, ${OFFER_COLUMNS}) ${selectSql}
+    ON CONFLICT (product_id, item_key) DO UPDATE SET
+      ${LATEST_COLUMNS.map(keepLatest).join(', ')},
+      observations = offer.observations || excluded.observations,
+      voided_prices = offer.voided_prices || excluded.voided_prices`;
+}

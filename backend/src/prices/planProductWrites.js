@@ -1,0 +1,65 @@
+import { createHash } from 'node:crypto';
+import { isEqual } from 'es-toolkit';
+import { formatDayNumber } from './dayNumbers.js';
+import { deriveProductState } from './deriveProductState.js';
+
+const NO_BADGES = { verdictLevel: null, lowBadge: null, priceExclusion: null };
+
+function hasChanged(storedRow, fields) {
+  return !storedRow || Object.keys(fields).some((name) => !isEqual(fields[name], storedRow[name]));
+}
+
+const serializePoints = (points) =>
+  points.map(({ day, mallName, price }) => `${day}\t${mallName}\t${price}\n`).join('');
+
+/**
+ * Finds the points to write without reading the stored ones. While their checksum still matches
+ * the start of the history, only the rest is new. Otherwise the history is rewritten.
+ */
+function diffPoints(points, lastRefresh) {
+  const storedCount = lastRefresh?.pointCount ?? 0;
+  const newPoints = points.slice(storedCount);
+  const hash = createHash('sha1').update(serializePoints(points.slice(0, storedCount)));
+  const isRewrite = hash.copy().digest('base64') !== lastRefresh?.pointsChecksum;
+  return {
+    isRewrite,
+    pointsToWrite: isRewrite ? points : newPoints,
+    pointsChecksum: hash.update(serializePoints(newPoints)).digest('base64'),
+  };
+}
+
+/**
+ * Compares a product's derived state with its stored rows. Each field of the result lists the
+ * rows to write to one table, or the product id where rows are to be deleted.
+ */
+export function planProductWrites(stored, now) {
+  const { product, deals, offers } = stored;
+  const productId = product.id;
+  const state = deriveProductState({ deals, offers, tracked: product.tracked }, now);
+  const { lows, verdict, drop, nextRefreshAt } = state;
+  const { isRewrite, pointsToWrite, pointsChecksum } = diffPoints(state.points, stored.refresh);
+  const refresh = { pointCount: state.points.length, pointsChecksum, nextRefreshAt };
+
+  const planRow = (storedRow, fields, otherFields) =>
+    fields && hasChanged(storedRow, fields) ? [{ ...otherFields, ...fields }] : [];
+  const planDealRow = (deal) =>
+    planRow(deal, state.badgesByDealId.get(deal.id) ?? NO_BADGES, { id: deal.id });
+  const toPointRow = ({ day, mallName, price }) => ({
+    productId,
+    observedAt: formatDayNumber(day),
+    mallName,
+    price,
+  });
+
+  return {
+    products: planRow(product, lows, { id: productId }),
+    deals: deals.flatMap(planDealRow),
+    verdicts: planRow(stored.verdict, verdict, { productId, computedAt: now }),
+    drops: planRow(stored.drop, drop, { productId }),
+    refreshes: planRow(stored.refresh, refresh, { productId }),
+    points: pointsToWrite.map(toPointRow),
+    rewrittenIds: isRewrite ? [productId] : [],
+    removedVerdictIds: stored.verdict && !verdict ? [productId] : [],
+    removedDropIds: stored.drop && !drop ? [productId] : [],
+  };
+}

@@ -1,0 +1,35 @@
+/** The columns of `deals` that `buildPricing` and the verdict read. */
+export const PRICING_DEAL_COLUMNS = `
+  id, product_id, source_id, cross_post_group_id, posted_at, status, mall_name, price,
+  foreign_price, price_condition, shipping_fee, is_used, is_price_voided, upvotes, downvotes,
+  comment_summary, verdict_level, low_badge, price_exclusion`;
+
+export function findPricingDeals({ db }, productIds, transaction) {
+  return db.select(
+    `SELECT ${PRICING_DEAL_COLUMNS} FROM deals
+     WHERE product_id = ANY($productIds::uuid[]) ORDER BY posted_at, sequence`,
+    { productIds },
+    transaction,
+  );
+}
+
+export function findOffers({ db }, productIds, transaction) {
+  // The driver parses JSON several times faster than an array literal.
+  return db.select(
+    `SELECT product_id, item_key, mall_name, url, price, shipping_fee, price_exclusion, checked_at,
+       to_json(observations) AS observations, to_json(voided_prices) AS voided_prices
+     FROM seller_offers WHERE product_id = ANY($productIds::uuid[]) ORDER BY product_id, item_key`,
+    { productIds },
+    transaction,
+  );
+}
+
+/** Locks in id order, so that overlapping batches cannot deadlock on products. */
+export function lockProducts({ db }, productIds, transaction) {
+  return db.select(
+    `SELECT id, tracked, lowest_ever, lowest_ever_at, current_lowest FROM products
+     WHERE id = ANY($productIds::uuid[]) ORDER BY id FOR NO KEY UPDATE`,
+    { productIds },
+    transaction,
+  );
+}

@@ -1,0 +1,79 @@
+import { chunk, groupBy, keyBy, uniq } from 'es-toolkit';
+import { updateRows, upsertRows } from '../core/bulkWrites.js';
+import { planProductWrites } from './planProductWrites.js';
+import { findOffers, findPricingDeals, lockProducts } from './queries.js';
+import { storePricePoints } from './storePricePoints.js';
+
+const BATCH_SIZE = 500;
+
+const getProductId = (row) => row.productId;
+
+async function loadStoredProducts(context, productIds, transaction) {
+  const findRows = async (table) => {
+    const sql = `SELECT * FROM ${table} WHERE product_id = ANY($productIds::uuid[])`;
+    return keyBy(await context.db.select(sql, { productIds }, transaction), getProductId);
+  };
+
+  // The lock comes first, so that the reads see what its previous holder committed.
+  const products = await lockProducts(context, productIds, transaction);
+  const deals = groupBy(await findPricingDeals(context, productIds, transaction), getProductId);
+  const offers = groupBy(await findOffers(context, productIds, transaction), getProductId);
+  const verdicts = await findRows('verdicts');
+  const drops = await findRows('price_drops');
+  const refreshes = await findRows('price_refreshes');
+
+  return products.map((product) => ({
+    product,
+    deals: deals[product.id] ?? [],
+    offers: offers[product.id] ?? [],
+    verdict: verdicts[product.id],
+    drop: drops[product.id],
+    refresh: refreshes[product.id],
+  }));
+}
+
+async function deleteRows(model, productIds, transaction) {
+  if (productIds.length > 0) await model.destroy({ where: { productId: productIds }, transaction });
+}
+
+async function applyPlans(context, plans, transaction) {
+  const { db } = context;
+  const collect = (field) => plans.flatMap((plan) => plan[field]);
+
+  await storePricePoints(
+    context,
+    { points: collect('points'), rewrittenIds: collect('rewrittenIds') },
+    transaction,
+  );
+  await updateRows(db.Product, collect('products'), transaction);
+  await updateRows(db.Deal, collect('deals'), transaction);
+  await upsertRows(db.Verdict, collect('verdicts'), transaction);
+  await deleteRows(db.Verdict, collect('removedVerdictIds'), transaction);
+  await upsertRows(db.PriceDrop, collect('drops'), transaction);
+  await deleteRows(db.PriceDrop, collect('removedDropIds'), transaction);
+  await upsertRows(db.PriceRefresh, collect('refreshes'), transaction);
+}
+
+function clearUnlinkedDeals({ db }, transaction) {
+  return db.execute(
+    `UPDATE deals SET verdict_level = NULL, low_badge = NULL, price_exclusion = NULL
+     WHERE product_id IS NULL AND coalesce(verdict_level, low_badge, price_exclusion) IS NOT NULL`,
+    {},
+    transaction,
+  );
+}
+
+/**
+ * Brings the products' price points, lows, verdicts and drops, and their deals' badges, up to
+ * date. The result depends only on the stored deals and offers and on the time, so a correction
+ * is an edit of those followed by this call.
+ */
+export async function refreshProducts(context, productIds, transaction) {
+  for (const batchIds of chunk(uniq(productIds).sort(), BATCH_SIZE)) {
+    const storedProducts = await loadStoredProducts(context, batchIds, transaction);
+    const now = context.clock.now();
+    const plans = storedProducts.map((stored) => planProductWrites(stored, now));
+    await applyPlans(context, plans, transaction);
+  }
+  await clearUnlinkedDeals(context, transaction);
+}
