@@ -1,6 +1,13 @@
+import { escapeRegExp } from 'es-toolkit';
+
+/** Parses a table of words, which whitespace separates. */
+export function parseWords(table) {
+  return table.match(/\S+/g) ?? [];
+}
+
 /**
- * Parses a vocabulary table. Whitespace separates entries. Within an entry, `|` separates the
- * canonical name from its aliases: `'G마켓|지마켓|gmarket 옥션'` has two entries.
+ * Parses a table of terms. Within an entry, `|` separates the canonical name from its aliases:
+ * `'G마켓|지마켓|gmarket 옥션'` has two entries.
  */
 export function parseTerms(table) {
   return parseWords(table).map((entry) => {
@@ -9,6 +16,11 @@ export function parseTerms(table) {
   });
 }
 
-export function parseWords(table) {
-  return table.trim().split(/\s+/);
+/**
+ * Builds the source of a regular expression that matches any word of `table`, longest first.
+ * `_` marks an optional space: `무료_배송` matches "무료배송" and "무료 배송".
+ */
+export function buildAlternation(table) {
+  const words = parseWords(table).toSorted((first, second) => second.length - first.length);
+  return `(?:${words.map((word) => escapeRegExp(word).replaceAll('_', ' ?')).join('|')})`;
 }

@@ -1,0 +1,84 @@
+import { findKnownMall, findMarketplace } from './mall.js';
+import { normalizeKey } from './normalize.js';
+import { isNotice } from './notices.js';
+import { globalRegex } from './regex.js';
+import { GIVEAWAY, NET_PRICE_PREFIX } from './vocabulary/amounts.js';
+import { CONDITION, CONDITION_BESIDE_PRICE, CONDITION_SUFFIX } from './vocabulary/conditions.js';
+import { SALES_WORD } from './vocabulary/notices.js';
+import { FREE_SHIPPING, PAID_SHIPPING, SHIPPING_MEMBERSHIP } from './vocabulary/shipping.js';
+
+const WORD_START = '(?<![가-힣a-z0-9])';
+const WORD_END = '(?![가-힣a-z0-9])[_.!]*';
+const FIGURE = String.raw`\d[\d,.]* ?[만천]?원?대?`;
+
+/** Phrases about the deal that writers mix into a product's name. */
+const DEAL_PHRASES = [
+  globalRegex`(?:(?:live|라이브|최대|최종)[ _]?)?${NET_PRICE_PREFIX} ?${FIGURE}`,
+  globalRegex`${WORD_START}[개병캔팩장봉]당 ?${FIGURE}`,
+  globalRegex`${WORD_START}(?:네이버 ?)?${SHIPPING_MEMBERSHIP}? ?(?:${FREE_SHIPPING}|${PAID_SHIPPING})${WORD_END}`,
+  globalRegex`${WORD_START}(?:${CONDITION_BESIDE_PRICE}[/,]){0,4}${CONDITION}(?: ?${CONDITION_SUFFIX}){0,3}${WORD_END}`,
+  globalRegex`(?:최대 ?)?[~-]?\d[\d.]{0,3} ?(?:%|퍼) ?(?:추가 ?)?(?:할인|세일|적립|쿠폰|off)${WORD_END}`,
+  globalRegex`(?: -|/ ?)\d{1,2}% *$`,
+  globalRegex`${GIVEAWAY}${WORD_END}| 무료 *$`,
+  globalRegex`${WORD_START}${SALES_WORD}${WORD_END}`,
+];
+
+const BRACKET_GROUP = /[([]([^()[\]]*)(?:[)\]]|$)/g;
+const BONUS_COUNT = /(?<![\d,])\d{1,2}\+\d{1,2}(?![\d,%])/;
+const TOTAL_COUNT = /총 ?\d+[가-힣]{1,2}(?<![원만])/;
+
+/** Punctuation that removing text leaves behind, each pattern with its replacement. */
+const PUNCTUATION_FIXES = [
+  [/[\s_]+/g, ' '],
+  [/ ?[(/[] ?…$/, ''],
+  [/ ([+/,])(?: [+/,])+(?= )/g, ' $1'],
+  [/^[ ,./:+&|~!·>)\]-]+|(?:[ ,/:&|~!·([-]| \+)+$/g, ''],
+  [/[ ,+]+…$/, '…'],
+];
+
+function fixPunctuation(text) {
+  return PUNCTUATION_FIXES.reduce((result, [pattern, fix]) => result.replace(pattern, fix), text);
+}
+
+/** Returns the part of a notice that describes the pack, as in "1+1 행사", or ''. */
+function extractPackText(notice) {
+  return (notice.match(TOTAL_COUNT) ?? notice.match(BONUS_COUNT))?.[0] ?? '';
+}
+
+function removeNoticeBrackets(text) {
+  return text.replace(BRACKET_GROUP, (group, content) => {
+    const isEmptyOrTruncated = /^ ?$|…$/.test(content);
+    if (!isEmptyOrTruncated && !isNotice(content) && !findMarketplace(content)) return group;
+    const packText = extractPackText(content);
+    return packText ? `(${packText})` : ' ';
+  });
+}
+
+function removeDealPhrases(text) {
+  return DEAL_PHRASES.reduce((result, phrase) => result.replace(phrase, ' '), text);
+}
+
+/** Returns the labels that belong to the product, such as a brand, a platform or "1+1". */
+function selectProductLabels({ labels, mallLabel, body }) {
+  return labels
+    .filter((label) => label !== mallLabel || BONUS_COUNT.test(label))
+    .map((label) => (isNotice(label) || findKnownMall(label) ? extractPackText(label) : label))
+    .filter((label) => !normalizeKey(body).includes(normalizeKey(label)));
+}
+
+/** Returns the text that describes the product: what precedes the price, and extras after it. */
+export function getDescription({ head, tail }) {
+  if (!/[\p{L}\d]/u.test(head)) return tail;
+  if (/^ ?\+ ?[가-힣a-z]/i.test(tail) && !isNotice(tail)) return `${head} ${tail}`;
+  return /^ ?(?:외|등(?![가-힣]))/.test(tail) ? `${fixPunctuation(head)} 외` : head;
+}
+
+/**
+ * Builds the name that a card shows, or '' if nothing is left. Without a price, a discount is all
+ * that a post has to say, so deal phrases are removed only when `isPricedProduct` is true.
+ */
+export function buildName({ parts, description, isPricedProduct }) {
+  const text = [...selectProductLabels(parts), removeNoticeBrackets(description)].join(' ');
+  const productName = isPricedProduct ? fixPunctuation(removeDealPhrases(text)) : '';
+  return productName || fixPunctuation(text);
+}

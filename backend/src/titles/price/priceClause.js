@@ -1,0 +1,56 @@
+import { regex } from '../regex.js';
+import { PRICE_PREFIX } from '../vocabulary/amounts.js';
+import { CONDITION, CONDITION_BESIDE_PRICE, CONDITION_SUFFIX } from '../vocabulary/conditions.js';
+import { findPriceCandidates } from './candidates.js';
+
+const ENDS_WITH_CONDITION = regex`${CONDITION_BESIDE_PRICE}(?: ?${CONDITION_SUFFIX}){0,3} ?$`;
+
+// Outside brackets a short form ("카드") may end the product's name, so it counts as a qualifier
+// only after a slash or when it touches the amount.
+const LOOSE_QUALIFIER = regex`(?:(?<=^|[ /,])(?:(?:${CONDITION}(?: ?${CONDITION_SUFFIX}){0,3}|${PRICE_PREFIX}) ?){1,3}|(?<=^|[ /,])${CONDITION_BESIDE_PRICE}|(?<=/ ?)${CONDITION_BESIDE_PRICE} )$`;
+
+function scoreCandidate({ before, bracket, hasShippingField }) {
+  const isPlainBracket = Boolean(bracket) && !ENDS_WITH_CONDITION.test(before);
+  const isTextbookForm = Boolean(bracket) && hasShippingField;
+  if (isTextbookForm) return 3;
+  if (hasShippingField) return 2;
+  return isPlainBracket ? 1 : 0;
+}
+
+/** Whether `other` prices another product, rather than the same one under a condition. */
+function isAnotherProduct(text, price, other) {
+  if (other.currency !== price.currency || ENDS_WITH_CONDITION.test(other.before)) return false;
+  const textBetween = text.slice(price.end, other.start);
+  return /[,/+&].*[가-힣a-z]{2}|^ [가-힣a-z]{2,}.* $/i.test(textBetween);
+}
+
+function selectPrice(text, candidates) {
+  const scores = candidates.map(scoreCandidate);
+  const [best, ...rivals] = candidates.filter((_, index) => scores[index] === Math.max(...scores));
+  // In "(9,900원/카드 9,400원/무료)" the second amount has the shipping field; the first is for anyone.
+  const price = candidates.find(({ bracket }) => bracket && bracket === best.bracket) ?? best;
+  const hasSeveralPrices = rivals.some((rival) => isAnotherProduct(text, price, rival));
+  return hasSeveralPrices ? { ...price, form: 'several' } : price;
+}
+
+/**
+ * Splits a title's body around its price. For "생수 2L (카드 9,900원/무료) 외 2종", `head` is
+ * "생수 2L ", `qualifier` "카드 ", `terms` "/무료)" and `tail` " 외 2종". Without a price, `price`
+ * is null and `head` is the whole body.
+ */
+export function splitAtPrice(body, board) {
+  const candidates = findPriceCandidates(body, board);
+  if (candidates.length === 0)
+    return { head: body, qualifier: '', price: null, terms: '', tail: '' };
+
+  const price = selectPrice(body, candidates);
+  const start = price.bracket?.start ?? LOOSE_QUALIFIER.exec(price.before)?.index ?? price.start;
+  const end = price.bracket?.end ?? price.end;
+  return {
+    head: body.slice(0, start),
+    qualifier: body.slice(start, price.start).replace(/^[([]/, ''),
+    price,
+    terms: body.slice(price.end, end),
+    tail: body.slice(end),
+  };
+}
