@@ -15,7 +15,10 @@ export const up = ({ context: sequelize }) =>
       UNIQUE (user_id, normalized)
     );
 
-    CREATE INDEX keywords_by_prefixes ON keywords (first_prefix, second_prefix) WHERE enabled;
+    -- Covers the whole matching query, which therefore reads no table page.
+    CREATE INDEX keywords_by_prefix ON keywords (first_prefix)
+      INCLUDE (second_prefix, max_price, updated_at, id, user_id, text, excluded_words)
+      WHERE enabled;
 
     CREATE TABLE price_watches (
       id                  uuid PRIMARY KEY,

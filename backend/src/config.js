@@ -3,6 +3,8 @@ import { accountConfigShape } from './accounts/config.js';
 import { baseConfigShape, httpServerConfigShape } from './core/config.js';
 import { fetcherConfigShape } from './core/http/config.js';
 import { feedConfigShape } from './deals/config.js';
+import { affiliateConfigShape } from './prices/config.js';
+import { pushConfigShape } from './push/config.js';
 
 export const cliConfigSchema = z.object(baseConfigShape);
 
@@ -10,10 +12,12 @@ export const apiConfigSchema = z.object({
   ...baseConfigShape,
   ...httpServerConfigShape,
   ...feedConfigShape,
+  ...affiliateConfigShape,
   ...accountConfigShape,
 });
 
 export const workerConfigSchema = z.object({
   ...baseConfigShape,
   ...fetcherConfigShape,
+  ...pushConfigShape,
 });

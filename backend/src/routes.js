@@ -1,18 +1,24 @@
 import { createAuthRouter } from './accounts/authRoutes.js';
 import { createAccountRouter } from './accounts/routes.js';
+import { createAlertRouter } from './alerts/routes.js';
 import { createCommentRouter } from './comments/routes.js';
 import { createHealthRouter } from './core/healthRoutes.js';
 import { createFeedRouter } from './deals/routes.js';
+import { createDetailRouter } from './details/routes.js';
+import { createDeviceRouter } from './push/routes.js';
 import { createWishRouter } from './wishes/routes.js';
 
 export function createRouters(context) {
   return [
     // The feed comes first, so that `/deals/new-count` is not taken for `/deals/:id`.
     createFeedRouter(context),
+    createDetailRouter(context),
     createHealthRouter(context),
     createAuthRouter(context),
     createAccountRouter(context),
     createCommentRouter(context),
     createWishRouter(context),
+    createAlertRouter(context),
+    createDeviceRouter(context),
   ];
 }

@@ -1,5 +1,7 @@
+import { uniq } from 'es-toolkit';
 import { enqueueJobs } from '../core/jobs.js';
 import { findAlertableDeals } from './alertableDeals.js';
+import { findDueWatches } from './watches/checkWatches.js';
 
 export const DEAL_ALERTS_JOB = 'send_deal_alerts';
 export const WATCH_ALERTS_JOB = 'send_watch_alerts';
@@ -22,14 +24,10 @@ export async function enqueueDealAlerts(context, dealIds, transaction) {
 /** Schedules a check of each watched product whose `currentLowest` changed since the last one. */
 export async function enqueueWatchChecks(context, productIds, transaction) {
   if (productIds.length === 0) return;
-  const products = await context.db.select(
-    `SELECT DISTINCT product_id AS id
-     FROM price_watches JOIN products ON products.id = product_id
-     WHERE product_id = ANY($productIds::uuid[])
-       AND last_checked_price IS DISTINCT FROM current_lowest`,
-    { productIds },
-    transaction,
-  );
-  const jobs = products.map(({ id }) => ({ name: WATCH_ALERTS_JOB, payload: { productId: id } }));
+  const watches = await findDueWatches(context, productIds, transaction);
+  const jobs = uniq(watches.map((watch) => watch.productId)).map((productId) => ({
+    name: WATCH_ALERTS_JOB,
+    payload: { productId },
+  }));
   await enqueueJobs(context, jobs, transaction);
 }

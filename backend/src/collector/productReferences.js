@@ -1,8 +1,9 @@
+import { moveWatches } from '../alerts/watches/watches.js';
 import { moveObservations } from '../prices/moveObservations.js';
 import { moveWishes } from '../wishes/moveWishes.js';
 
 /** One function per subject that stores product ids which `refreshProducts` does not rebuild. */
-const MOVE_FUNCTIONS = [moveObservations, moveWishes];
+const MOVE_FUNCTIONS = [moveObservations, moveWatches, moveWishes];
 
 /** Points every row that references the source product at the target product. */
 export async function moveProductReferences(context, { sourceId, targetId }, transaction) {

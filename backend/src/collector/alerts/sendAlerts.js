@@ -1,0 +1,60 @@
+import { chunk, orderBy } from 'es-toolkit';
+import { findAlertableDeals } from '../../alerts/alertableDeals.js';
+import {
+  describeDeal,
+  describeKeywordMatch,
+  describeWatchMatch,
+} from '../../alerts/alertContent.js';
+import { claimDigestAlerts, findUserIdsWithDueDigest } from '../../alerts/digests.js';
+import { findMatchingKeywords } from '../../alerts/keywords/matchKeywords.js';
+import { logAlerts } from '../../alerts/logAlerts.js';
+import { checkWatches, findOutlierWatches } from '../../alerts/watches/checkWatches.js';
+import { enqueuePushes } from '../../push/pushQueue.js';
+
+// The first pushes of a large fan-out leave while the remaining users are still being logged.
+const USERS_PER_TRANSACTION = 1000;
+
+/** Commits the alerts that `createAlerts` logs together with the jobs that push them. */
+function commitAlerts(context, createAlerts) {
+  return context.db.runTransaction(async (transaction) => {
+    const alerts = (await createAlerts(transaction)).filter((alert) => !alert.deferred);
+    await enqueuePushes(context, { alerts }, transaction);
+  });
+}
+
+/** Lists the matches in order of precedence: a user's alert names the most specific reason. */
+async function findDealMatches(context, deal) {
+  const watches = await findOutlierWatches(context, deal);
+  const keywords = await findMatchingKeywords(context, deal);
+  return [
+    ...watches.map((watch) => describeWatchMatch(watch, deal.price)),
+    ...orderBy(keywords, [({ text }) => text.length], ['desc']).map(describeKeywordMatch),
+  ];
+}
+
+export function sendWatchAlerts(context, { productId }) {
+  return commitAlerts(context, (transaction) => checkWatches(context, productId, transaction));
+}
+
+export async function sendDealAlerts(context, { dealId }) {
+  const [deal] = await findAlertableDeals(context, { id: dealId });
+  if (!deal) return;
+  // Without this, the order of two jobs would decide between a price alert and a keyword alert.
+  if (deal.productId) await sendWatchAlerts(context, { productId: deal.productId });
+
+  const content = describeDeal(deal);
+  for (const matches of chunk(await findDealMatches(context, deal), USERS_PER_TRANSACTION)) {
+    await commitAlerts(context, (transaction) =>
+      logAlerts(context, { content, matches }, transaction),
+    );
+  }
+}
+
+export async function sendDueDigests(context) {
+  for (const userIds of chunk(await findUserIdsWithDueDigest(context), USERS_PER_TRANSACTION)) {
+    await context.db.runTransaction(async (transaction) => {
+      const alerts = await claimDigestAlerts(context, userIds, transaction);
+      await enqueuePushes(context, { alerts, isDigest: true }, transaction);
+    });
+  }
+}
