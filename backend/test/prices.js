@@ -1,5 +1,5 @@
 import { subHours } from 'date-fns';
-import { propagateDealChanges } from '../src/collector/propagateChanges.js';
+import { relinkDeal } from '../src/collector/productCorrections.js';
 import { recordObservations } from '../src/prices/recordObservations.js';
 import { refreshProducts } from '../src/prices/refreshProducts.js';
 import { createDeal } from './deals.js';
@@ -51,10 +51,8 @@ export async function createLinkedDeal(
     postedAt: subHours(clock.now(), daysAgo * 24),
     ...post,
   });
-  await db.runTransaction(async (transaction) => {
-    const link = { productId: product.id, isProductLocked: true };
-    await db.Deal.update(link, { where: { id }, transaction });
-    await propagateDealChanges(context, { productIds: [product.id], isSilent: true }, transaction);
-  });
+  await db.runTransaction((transaction) =>
+    relinkDeal(context, { dealId: id, productId: product.id }, transaction),
+  );
   return db.Deal.findByPk(id, { raw: true });
 }

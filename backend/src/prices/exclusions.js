@@ -11,6 +11,7 @@ export function getPriceExclusion(listing) {
   return listing.priceCondition ?? null;
 }
 
-export function isConditionalPrice(exclusion) {
-  return exclusion === 'card' || exclusion === 'membership';
+/** A card or membership price stays out of the history, but can still be compared with it. */
+export function isComparablePrice(exclusion) {
+  return exclusion === null || exclusion === 'card' || exclusion === 'membership';
 }

@@ -12,6 +12,7 @@ const MERGE_OFFERS_SQL = buildOfferMergeSql(`
   ) ORDER BY "productId", "itemKey"`);
 
 const getOfferKey = ({ productId, itemKey }) => `${productId}/${itemKey}`;
+const isEligible = (state) => state.priceExclusion === null;
 
 function toOfferState(observation) {
   return {
@@ -36,20 +37,25 @@ function isRepeat(state, previous) {
   );
 }
 
+/** A mall's listing pages omit shipping, so a known fee holds for as long as the price does. */
+function inheritShippingFee(state, previous) {
+  const isInherited = state.shippingFee === null && state.price === previous?.price;
+  return isInherited ? { ...state, shippingFee: previous.shippingFee } : state;
+}
+
 function buildOffer(states, storedState) {
+  const observations = [];
+  let latest = storedState;
   // Where one check gives two prices, the one that anyone pays becomes the offer's.
-  const ordered = sortBy(states, ['checkedAt', (state) => state.priceExclusion === null]);
-  const observations = ordered
-    .filter(
-      (state, index) =>
-        !state.priceExclusion && !isRepeat(state, ordered[index - 1] ?? storedState),
-    )
-    .map(({ checkedAt, price, shippingFee }) => [
-      millisecondsToMinutes(checkedAt.getTime()),
-      price,
-      shippingFee,
-    ]);
-  return { ...ordered.at(-1), observations };
+  for (const state of sortBy(states, ['checkedAt', isEligible])) {
+    const previous = latest;
+    latest = inheritShippingFee(state, previous);
+    if (isEligible(latest) && !isRepeat(latest, previous)) {
+      const minute = millisecondsToMinutes(latest.checkedAt.getTime());
+      observations.push([minute, latest.price, latest.shippingFee]);
+    }
+  }
+  return { ...latest, observations };
 }
 
 /**

@@ -69,6 +69,18 @@ describe('recordObservations', () => {
     assert.deepEqual([observations.length, checkedAt], [1, clock.now()]);
   });
 
+  it('keeps a known shipping fee while the price is unchanged', async () => {
+    const product = await createObservedProduct(context, [50_000]);
+    await observePrices(context, product, [{ price: 50_000, shippingFee: null }]);
+    assert.equal((await findOffer(product)).shippingFee, 0);
+  });
+
+  it('does not assume the old shipping fee for a new price', async () => {
+    const product = await createObservedProduct(context, [50_000]);
+    await observePrices(context, product, [{ price: 45_000, shippingFee: null }]);
+    assert.equal((await findOffer(product)).shippingFee, null);
+  });
+
   it('P1: leaves a price of zero out of the low', async () => {
     const product = await createObservedProduct(context, [41_000, 0, 39_000]);
     assert.equal((await findProduct(product)).lowestEver, 39_000);

@@ -1,6 +1,7 @@
 import { formatWon } from '@salgak/common/money';
 import { josa } from 'es-hangul';
 import { findLowest, listEarlierSamples } from '../prices/history.js';
+import { getUsualPrice } from './usualPrice.js';
 
 const CHEAPER = { final: '싸요', and: '싸고', but: '싸지만' };
 const EQUAL = { final: '같아요', and: '같고', but: '같지만' };
@@ -43,8 +44,8 @@ export function compareWithLow(history, { level, listing }) {
 
   if (price < low.price) return describe(CHEAPER, difference);
   if (price === low.price) {
-    const isUsualPrice = price === history.series.getMedianPrice();
-    return describe(EQUAL, '', isUsualPrice ? '평소 가격' : label);
+    const usual = getUsualPrice(history);
+    return describe(EQUAL, '', price === usual.price ? usual.label : label);
   }
   if (level === 'good') return describe(CLOSE, difference);
   const percent = Math.round(((price - low.price) * 100) / low.price);

@@ -1,4 +1,4 @@
-import { isConditionalPrice } from '../prices/exclusions.js';
+import { isComparablePrice } from '../prices/exclusions.js';
 import { isFarFromMedian } from '../prices/outliers.js';
 import { listCrossPosts } from '../prices/pricing.js';
 import { summarizeReaction } from './reaction.js';
@@ -28,7 +28,7 @@ export function getVerdictLevel({ price, yearLow, reactionScore }) {
 function findNoVerdictReason(history, listing) {
   if (!listing) return 'no_current_price';
   const { exclusion, price } = listing;
-  if (exclusion && !isConditionalPrice(exclusion)) return exclusion;
+  if (!isComparablePrice(exclusion)) return exclusion;
   // A conditional price never enters the history, so it has not been checked against it.
   if (exclusion && isFarFromMedian(price, history.series)) return 'outlier';
   if (history.points.length < MIN_POINT_COUNT) return 'few_points';
