@@ -4,15 +4,19 @@ import { createExportCommand } from './exportCommand.js';
 import { createImportCommand } from './importCommand.js';
 import { createMigrateCommand } from './migrateCommand.js';
 import { createReadListCommand, createReadPostCommand } from './readBoardCommands.js';
+import { createReadFeedCommand } from './readFeedCommand.js';
 import { createReadMallCommand } from './readMallCommand.js';
+import { createRematchCommand } from './rematchCommand.js';
 
 const program = new Command('npm run cli --')
   .description("Salgak's operator commands. Those that use the database read DATABASE_URL.")
   .addCommand(createMigrateCommand())
   .addCommand(createImportCommand())
+  .addCommand(createRematchCommand())
   .addCommand(createReadListCommand())
   .addCommand(createReadPostCommand())
   .addCommand(createReadMallCommand())
+  .addCommand(createReadFeedCommand())
   .addCommand(createExportCommand());
 
 // A consumer such as `head` may close the pipe before the output ends.

@@ -10,12 +10,13 @@ import { parseHttpUrl } from './links/urls.js';
  * @property {number | null} shippingFee Null when unknown.
  * @property {boolean} inStock
  * @property {boolean} isUsed
- * @property {boolean} isFromPrice Whether `price` is only the lowest of several options' prices.
+ * @property {boolean} isFromPrice Whether `price` does not buy exactly what `name` says: it is the
+ *   lowest of several options' prices, a monthly fee, or tied to a minimum order.
  * @property {string | null} imageUrl
  * @property {{name: string, price: number | null, inStock: boolean}[]} options
  */
 
-export const MAX_NAME_LENGTH = 200;
+const MAX_NAME_LENGTH = 200;
 export const MAX_URL_LENGTH = 2000;
 
 export function cleanName(value) {

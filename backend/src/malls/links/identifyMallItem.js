@@ -3,15 +3,27 @@ import { describeIndependentShop } from './independentShops.js';
 import { MAJOR_MALLS } from './majorMalls.js';
 import { OTHER_MALLS } from './otherMalls.js';
 import { unwrapLink } from './unwrapLink.js';
-import { getQueryParameter, isInDomain, parseHttpUrl } from './urls.js';
+import { getQueryParameter, parseHttpUrl } from './urls.js';
 
-const KNOWN_MALLS = [...MAJOR_MALLS, ...OTHER_MALLS];
+const MALLS_BY_DOMAIN = new Map(
+  [...MAJOR_MALLS, ...OTHER_MALLS].flatMap((mall) => mall.domains.map((domain) => [domain, mall])),
+);
 const TRACKING_PARAMETER = /^(utm_\w+|nt_\w+|NaPm|fbclid|gclid|srsltid)$/i;
 
 /** Returns the mall that serves `url`. The `id` of an independent shop is its host name. */
 export function findMall(url) {
-  const mall = KNOWN_MALLS.find(({ domains }) => domains.some((domain) => isInDomain(url, domain)));
-  return mall ?? describeIndependentShop(url);
+  const labels = url.hostname.split('.');
+  const domains = labels.map((_, index) => labels.slice(index).join('.'));
+  const knownDomain = domains.find((domain) => MALLS_BY_DOMAIN.has(domain));
+  return MALLS_BY_DOMAIN.get(knownDomain) ?? describeIndependentShop(url);
+}
+
+/** Returns the mall that serves `url`, and the id and key of the item that it shows, or nulls. */
+export function locateItem(url) {
+  const mall = findMall(url);
+  const rawId = extractItemId(url, mall.extractors);
+  const itemId = rawId && (mall.normalizeId?.(rawId) ?? rawId);
+  return { mall, itemId, itemKey: itemId && `${mall.id}:${itemId}` };
 }
 
 function removeTracking(url) {
@@ -43,12 +55,10 @@ export function identifyMallItem(link) {
   const url = parseHttpUrl(unwrapLink(link));
   if (!url) return null;
 
-  const mall = findMall(url);
-  const rawId = extractItemId(url, mall.extractors);
-  const itemId = rawId && (mall.normalizeId?.(rawId) ?? rawId);
+  const { mall, itemId, itemKey } = locateItem(url);
   return {
     mallName: mall.name,
-    itemKey: itemId && `${mall.id}:${itemId}`,
+    itemKey,
     canonicalUrl: itemId && mall.buildUrl ? buildItemUrl(mall, itemId, url) : removeTracking(url),
   };
 }

@@ -1,6 +1,6 @@
 import { normalizeSearchText, splitSearchTerms } from '@salgak/common/search';
 import { compact, maxBy } from 'es-toolkit';
-import { identifyMallItem } from '../links/identifyMallItem.js';
+import { locateItem } from '../links/identifyMallItem.js';
 import { parseHttpUrl } from '../links/urls.js';
 import { cleanName } from '../mallItem.js';
 import { getMetaContent, toObjectList } from '../pages/pageData.js';
@@ -11,8 +11,9 @@ const MIN_HEADING_COVERAGE = 0.6;
 /** Leaves the mall out, because a shop may name itself by a second domain in its own data. */
 function findItemId(link, pageUrl) {
   // A bare fragment such as "#product" resolves to the page itself, whichever product it labels.
-  if (typeof link !== 'string' || link.startsWith('#')) return undefined;
-  return identifyMallItem(parseHttpUrl(link, pageUrl)?.href)?.itemKey?.split(':')[1];
+  if (typeof link !== 'string' || link.startsWith('#')) return null;
+  const url = parseHttpUrl(link, pageUrl);
+  return url && locateItem(url).itemId;
 }
 
 function findItemIds(node, pageUrl) {

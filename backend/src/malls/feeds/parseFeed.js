@@ -1,0 +1,67 @@
+import { pipeline } from 'node:stream';
+import { noop } from 'es-toolkit';
+import iconv from 'iconv-lite';
+import { locateItem } from '../links/identifyMallItem.js';
+import { createMallItem, MAX_URL_LENGTH } from '../mallItem.js';
+import { createGoogleMerchantRowSchema } from './googleMerchantRow.js';
+import { naverEpRowSchema } from './naverEpRow.js';
+import { readTaggedRows } from './taggedRows.js';
+import { readTsvRows } from './tsvRows.js';
+import { readXmlRows } from './xmlRows.js';
+
+const MAX_QUOTED_VALUE_LENGTH = 60;
+
+// Naver EP has no quoting, so a quotation mark is data there.
+const NAVER_TSV = { requiredColumns: ['id', 'title', 'price_pc', 'link'], isQuoted: false };
+const GOOGLE_TSV = { requiredColumns: ['id', 'title', 'price', 'link'], isQuoted: true };
+
+const FORMATS = {
+  'naver-ep': {
+    readRows: (text) => readTsvRows(text, NAVER_TSV),
+    createSchema: () => naverEpRowSchema,
+  },
+  'naver-ep-legacy': { readRows: readTaggedRows, createSchema: () => naverEpRowSchema },
+  'google-xml': { readRows: readXmlRows, createSchema: createGoogleMerchantRowSchema },
+  'google-tsv': {
+    readRows: (text) => readTsvRows(text, GOOGLE_TSV),
+    createSchema: createGoogleMerchantRowSchema,
+  },
+};
+
+export const FEED_FORMATS = Object.keys(FORMATS);
+export const DEFAULT_FEED_ENCODING = 'utf-8';
+
+function describeIssue({ path: [column], message }, fields) {
+  const value = fields[column]?.slice(0, MAX_QUOTED_VALUE_LENGTH) ?? '';
+  return `${column}: ${message}, got ${JSON.stringify(value)}`;
+}
+
+/** Shares the key of deals that link to the item, where the shape of the link is known. */
+function buildItemKey({ id, url }) {
+  const { mall, itemKey } = locateItem(url);
+  return itemKey ?? `${mall.id}:feed-${encodeURIComponent(id.toWellFormed())}`;
+}
+
+function parseFields(fields, schema) {
+  const { data, error } = schema.safeParse(fields);
+  if (error) return { error: error.issues.map((issue) => describeIssue(issue, fields)).join('; ') };
+
+  const item = createMallItem({ ...data, url: data.url.href, itemKey: buildItemKey(data) });
+  return item
+    ? { item }
+    : { error: `expected a visible title and a link of at most ${MAX_URL_LENGTH} characters` };
+}
+
+/**
+ * Parses a product feed from an async iterable of Buffers, in constant memory. Yields
+ * `{ line, item }` for each valid row and `{ line, error }` for each invalid one, and throws a
+ * `FeedError` if the feed is malformed or cut off. `now` decides whether a sale price applies.
+ */
+export async function* parseFeed(chunks, { format, encoding = DEFAULT_FEED_ENCODING, now }) {
+  const { readRows, createSchema } = FORMATS[format];
+  const schema = createSchema(now);
+  const textStream = pipeline(chunks, iconv.decodeStream(encoding), noop);
+  for await (const { line, fields, error } of readRows(textStream)) {
+    yield error ? { line, error } : { line, ...parseFields(fields, schema) };
+  }
+}
