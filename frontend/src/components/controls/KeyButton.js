@@ -1,0 +1,78 @@
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { AppText } from '../base/AppText';
+import { Icon } from '../base/Icon';
+
+const EDGE_HEIGHT = 4;
+
+const VARIANT_COLORS = {
+  primary: { face: 'primary', edge: 'primaryEdge', content: 'onPrimary' },
+  secondary: { face: 'brandTint', edge: 'brandEdge', content: 'brand' },
+  neutral: { face: 'strip', edge: 'border', content: 'text' },
+  destructive: { face: 'destructive', edge: 'destructiveEdge', content: 'onPrimary' },
+  disabled: { face: 'mutedTint', edge: 'border', content: 'muted' },
+};
+
+/** The main button: a key whose face sinks onto its darker lower edge when pressed. */
+export function KeyButton({
+  label,
+  icon,
+  variant = 'primary',
+  isLoading,
+  disabled,
+  style,
+  ...pressableProps
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { face, edge, content } = VARIANT_COLORS[disabled ? 'disabled' : variant];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      style={[styles.key, style]}
+      {...pressableProps}
+    >
+      {({ pressed }) => (
+        <>
+          <View style={[styles.edge, { backgroundColor: colors[edge] }]} />
+          <View style={[styles.face, { backgroundColor: colors[face] }, pressed && styles.pressed]}>
+            {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
+            {icon && !isLoading && <Icon name={icon} color={content} />}
+            <AppText variant="button" color={content} align="center" style={styles.label}>
+              {label}
+            </AppText>
+          </View>
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing, radii }) => ({
+  key: { paddingBottom: EDGE_HEIGHT },
+  edge: {
+    position: 'absolute',
+    top: EDGE_HEIGHT,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderRadius: radii.md,
+  },
+  face: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: 48,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+  },
+  pressed: { transform: [{ translateY: EDGE_HEIGHT - 1 }] },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,41 @@
+import { dealStrings } from '../../constants/strings/deals';
+import { formatDealPrice, formatShipping, formatUnitPrice } from '../../utils/formatPrice';
+import { joinWithCommas, joinWithDots } from '../../utils/joinText';
+
+function formatSource({ source, crossPostCount }) {
+  return crossPostCount > 0 ? dealStrings.crossPosts(source.name, crossPostCount) : source.name;
+}
+
+/** Returns the texts of a deal's card. Without a price, the price note takes the price's place. */
+export function describeDeal(deal, age) {
+  const exactPrice = formatDealPrice(deal);
+  const price = exactPrice ?? deal.priceNote ?? dealStrings.unknownPrice;
+  const details = [
+    exactPrice && deal.priceNote,
+    formatShipping(deal),
+    formatUnitPrice(deal.unitPrice),
+  ];
+  const origin = [formatSource(deal), age];
+  const badges =
+    deal.status === 'ended'
+      ? [dealStrings.ended]
+      : [dealStrings.lowBadges[deal.lowBadge], dealStrings.verdicts[deal.verdictLevel]];
+
+  return {
+    price,
+    hasExactPrice: exactPrice !== null,
+    details: joinWithDots(details),
+    origin: joinWithDots(origin),
+    accessibilityLabel: joinWithCommas([
+      deal.name,
+      price,
+      ...badges,
+      deal.isUsed && dealStrings.used,
+      ...details,
+      deal.mallName,
+      ...origin,
+      dealStrings.upvotes(deal.upvotes),
+      dealStrings.comments(deal.sourceComments),
+    ]),
+  };
+}

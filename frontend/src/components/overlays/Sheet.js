@@ -1,0 +1,88 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonStrings } from '../../constants/strings/common';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { AppText } from '../base/AppText';
+import { IconButton } from '../controls/IconButton';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+
+/** Adapts the imperative `BottomSheetModal` to an `isOpen` prop. Returns props for the modal. */
+function useModalControl(isOpen, onClose) {
+  const ref = useRef(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) ref.current.present();
+    else ref.current.dismiss();
+  }, [isOpen]);
+
+  function onDismiss() {
+    // Only a swipe or a tap on the backdrop is reported: the owner knows of any other dismissal.
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return { ref, onDismiss };
+}
+
+/** A bottom sheet that fits its content, and scrolls when the content is taller than the screen. */
+export function Sheet({ isOpen, onClose, title, children }) {
+  const styles = useStyles();
+  const { spacing, sizes } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalProps = useModalControl(Boolean(isOpen), onClose);
+  useHardwareBack(isOpen, onClose);
+
+  return (
+    <BottomSheetModal
+      {...modalProps}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      topInset={insets.top + spacing.xl}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={{ marginHorizontal: Math.max(0, (width - sizes.contentWidth) / 2) }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" aria-level={2} variant="title" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={commonStrings.close} color="muted" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  content: { gap: spacing.md, paddingHorizontal: 20 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,8 @@
+export const commonStrings = {
+  appName: '살각',
+  back: '뒤로 가기',
+  close: '닫기',
+  cancel: '취소',
+  retry: '다시 시도',
+  loading: '불러오는 중',
+};

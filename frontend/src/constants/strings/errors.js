@@ -1,0 +1,15 @@
+export const errorStrings = {
+  network: '인터넷에 연결되어 있지 않아요.',
+  timeout: '응답이 너무 늦어요. 잠시 후 다시 시도해 주세요.',
+  unexpected: '일시적인 문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
+  offlineWrite: '오프라인이에요. 연결된 뒤에 다시 시도해 주세요.',
+  offlineTitle: '오프라인이에요',
+  offlineMessage: '연결되면 알아서 다시 불러올게요.',
+  offlineBanner: '마지막으로 불러온 내용을 보여드려요.',
+  loadFailedTitle: '불러오지 못했어요',
+  refreshFailedTitle: '새로 불러오지 못했어요',
+  notFoundTitle: '찾을 수 없어요',
+  crashTitle: '앗, 화면에 문제가 생겼어요',
+  crashMessage: '찜과 알림은 그대로 있어요. 다시 시작해 주세요.',
+  restart: '다시 시작',
+};

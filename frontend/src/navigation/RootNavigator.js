@@ -1,0 +1,34 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { screenTitles } from '../constants/strings/navigation';
+import { BrowserScreen } from '../screens/browser/BrowserScreen';
+import { CalculatorScreen } from '../screens/calculator/CalculatorScreen';
+import { DealDetailScreen } from '../screens/dealDetail/DealDetailScreen';
+import { ProductPriceScreen } from '../screens/productPrice/ProductPriceScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { TagResultsScreen } from '../screens/tagResults/TagResultsScreen';
+import { TabNavigator } from './TabNavigator';
+
+const SCREENS = [
+  { name: 'Tabs', component: TabNavigator },
+  { name: 'DealDetail', component: DealDetailScreen, title: screenTitles.dealDetail },
+  { name: 'ProductPrice', component: ProductPriceScreen, title: screenTitles.productPrice },
+  { name: 'TagResults', component: TagResultsScreen, title: screenTitles.tagResults },
+  { name: 'Calculator', component: CalculatorScreen, title: screenTitles.calculator },
+  { name: 'SignIn', component: SignInScreen, title: screenTitles.signIn },
+  { name: 'Browser', component: BrowserScreen, title: screenTitles.browser },
+];
+
+const Stack = createStackNavigator();
+
+export function RootNavigator() {
+  const animation = useReducedMotion() ? 'fade' : undefined;
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, animation }}>
+      {SCREENS.map(({ name, component, ...options }) => (
+        <Stack.Screen key={name} name={name} component={component} options={options} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,52 @@
+import { CATEGORIES } from '@salgak/common/deals';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../components/controls/Chip';
+import { ContentColumn } from '../../components/layout/ContentColumn';
+import { dealStrings } from '../../constants/strings/deals';
+import { filterStrings } from '../../constants/strings/feed';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { setFeedFilters, useFeedFilterStore } from '../../stores/feedFilterStore';
+import { joinWithCommas } from '../../utils/joinText';
+import { ChipRow } from './ChipRow';
+import { FilterOptions } from './FilterOptions';
+import { MallSheet } from './MallSheet';
+
+export function FilterBar() {
+  const styles = useStyles();
+  const filters = useFeedFilterStore();
+  const [isMallSheetOpen, setIsMallSheetOpen] = useState(false);
+  const mallSummary = filterStrings.selectedMalls(filters.malls);
+
+  return (
+    <ContentColumn style={styles.bar}>
+      <ChipRow>
+        <Chip
+          label={mallSummary ?? filterStrings.malls}
+          aria-label={joinWithCommas([filterStrings.mallSheetTitle, mallSummary])}
+          trailingIcon="chevron-down"
+          isSelected={filters.malls.length > 0}
+          onPress={() => setIsMallSheetOpen(true)}
+        />
+        <View role="radiogroup" aria-label={filterStrings.category} style={styles.categories}>
+          {[null, ...CATEGORIES].map((category) => (
+            <Chip
+              key={category}
+              role="radio"
+              label={category ? dealStrings.categories[category] : filterStrings.allCategories}
+              isSelected={category === filters.category}
+              onPress={() => setFeedFilters({ category })}
+            />
+          ))}
+        </View>
+      </ChipRow>
+      <FilterOptions filters={filters} />
+      <MallSheet isOpen={isMallSheetOpen} onClose={() => setIsMallSheetOpen(false)} />
+    </ContentColumn>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  bar: { paddingTop: spacing.sm },
+  categories: { flexDirection: 'row', gap: 6 },
+}));

@@ -1,0 +1,10 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { openExternalUrl } from './openExternalUrl';
+import { WebPageViewer } from './WebPageViewer';
+
+/** The adapters that need a phone. Screens reach them through `useServices`. */
+export const deviceServices = {
+  PageViewer: WebPageViewer,
+  openExternalUrl,
+  SheetTextInput: BottomSheetTextInput,
+};

@@ -1,0 +1,16 @@
+import { useImperativeHandle, useState } from 'react';
+
+/** Unlike the library's own mock, renders its children only while presented. */
+export function FakeBottomSheetModal({ ref, onDismiss, children }) {
+  const [isPresented, setIsPresented] = useState(false);
+
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss() {
+      setIsPresented(false);
+      onDismiss();
+    },
+  }));
+
+  return isPresented ? children : null;
+}
