@@ -7,10 +7,12 @@ import { createReadListCommand, createReadPostCommand } from './readBoardCommand
 import { createReadFeedCommand } from './readFeedCommand.js';
 import { createReadMallCommand } from './readMallCommand.js';
 import { createRematchCommand } from './rematchCommand.js';
+import { createSetRoleCommand } from './setRoleCommand.js';
 
 const program = new Command('npm run cli --')
   .description("Salgak's operator commands. Those that use the database read DATABASE_URL.")
   .addCommand(createMigrateCommand())
+  .addCommand(createSetRoleCommand())
   .addCommand(createImportCommand())
   .addCommand(createRematchCommand())
   .addCommand(createReadListCommand())

@@ -22,6 +22,24 @@ export async function deletePendingKeys({ db }, dealIds, transaction) {
 }
 
 /**
+ * Matches `listings`, and stores the product of each deal's listing, or null where it has none.
+ * Returns the ids of the products that the deals had or now have.
+ */
+export async function linkDeals(context, { deals, listings }, transaction) {
+  const productIds = await matchListings(context, listings, transaction);
+
+  const links = new Map(listings.map(({ dealId }, index) => [dealId, productIds[index]]));
+  const getProductId = (deal) => links.get(deal.id) ?? null;
+  const changedRows = deals
+    .filter((deal) => getProductId(deal) !== deal.productId)
+    .map((deal) => ({ id: deal.id, productId: getProductId(deal) }));
+  await updateRows(context.db.Deal, changedRows, transaction);
+  await copyDealPictures(context, uniq(compact(productIds)), transaction);
+
+  return uniq(compact([...deals.map((deal) => deal.productId), ...productIds]));
+}
+
+/**
  * Links new and changed deals to products, and unlinks those that no longer name one. Deals that
  * a moderator linked are skipped. The caller must hold the catalog lock.
  *
@@ -30,22 +48,9 @@ export async function deletePendingKeys({ db }, dealIds, transaction) {
 export async function matchDeals(context, deals, transaction) {
   const unlockedDeals = deals.filter((deal) => !deal.isProductLocked);
   if (unlockedDeals.length === 0) return [];
-  await deletePendingKeys(
-    context,
-    unlockedDeals.map((deal) => deal.id),
-    transaction,
-  );
+  const dealIds = unlockedDeals.map((deal) => deal.id);
+  await deletePendingKeys(context, dealIds, transaction);
 
   const listings = sortBy(unlockedDeals.filter(isMatchable), ['postedAt']).map(createDealListing);
-  const productIds = await matchListings(context, listings, transaction);
-
-  const links = new Map(listings.map(({ dealId }, index) => [dealId, productIds[index]]));
-  const getProductId = (deal) => links.get(deal.id) ?? null;
-  const changedRows = unlockedDeals
-    .filter((deal) => getProductId(deal) !== deal.productId)
-    .map((deal) => ({ id: deal.id, productId: getProductId(deal) }));
-  await updateRows(context.db.Deal, changedRows, transaction);
-  await copyDealPictures(context, uniq(compact(productIds)), transaction);
-
-  return uniq(compact([...unlockedDeals.map((deal) => deal.productId), ...productIds]));
+  return linkDeals(context, { deals: unlockedDeals, listings }, transaction);
 }

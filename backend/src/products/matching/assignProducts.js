@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { compact, orderBy } from 'es-toolkit';
 import { describeProduct } from '../describeProduct.js';
-import { areContradictory, scoreMatch } from '../identity/compareKeys.js';
+import { rankDisagreement, scoreMatch } from '../identity/compareKeys.js';
 import { createKey, recordEvidence } from './keys.js';
 
 const MAX_EXEMPLAR_COUNT = 8;
@@ -23,13 +23,14 @@ function attachKey(catalog, key, productId) {
 }
 
 /**
- * Keeps a vague title from chaining two products: `key` matches `member`, and must not contradict
- * the rest of its product. Exemplars that contradict `member` too were merged by a moderator.
+ * Keeps a vague title from chaining two products: `key` matches `member`, and must disagree with
+ * the rest of its product no more than `member` does. A moderator can merge keys that disagree.
  */
 function canJoin(catalog, key, member) {
-  return catalog.exemplars
-    .get(member.productId)
-    .every((exemplar) => !areContradictory(key, exemplar) || areContradictory(member, exemplar));
+  const isCompatible = (exemplar) =>
+    rankDisagreement(key, exemplar) <= rankDisagreement(member, exemplar) ||
+    scoreMatch(key, exemplar) > 0;
+  return catalog.exemplars.get(member.productId).every(isCompatible);
 }
 
 function findMatches(catalog, key, candidateIds) {
@@ -50,7 +51,9 @@ function addProduct(catalog, keys, category) {
 }
 
 function chooseProductId(catalog, listing, key, matches) {
-  const member = matches.find((match) => match.productId && canJoin(catalog, key, match));
+  const members = matches.filter((match) => match.productId && canJoin(catalog, key, match));
+  const member =
+    members.find(({ productId }) => productId === listing.previousProductId) ?? members[0];
   const existingId = member?.productId ?? findVacantProductId(catalog, listing);
   if (existingId) return existingId;
 

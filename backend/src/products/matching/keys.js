@@ -5,7 +5,7 @@ const MAX_PRICE_COUNT = 6;
 const MAX_ITEM_KEY_COUNT = 20;
 
 function prependValue(values, value, maxCount) {
-  if (value === null || values.includes(value)) return values;
+  if (!value || values.includes(value)) return values;
   return [value, ...values].slice(0, maxCount);
 }
 

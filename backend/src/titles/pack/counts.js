@@ -24,6 +24,9 @@ function applyCount(product, count, previous) {
 export function combineCounts(counts) {
   if (counts.length === 0) return 1;
   const [first, ...others] = counts;
+  // "1+1 반바지 2장" announces the offer, then gives the count.
+  if (first.unit === null && first.isSum && !others.every(isInnerCount))
+    return combineCounts(others);
   // "15개 (5개입 x 3팩)" gives the total before its factors.
   if (others.length > 1 && first.value === multiplyValues(others)) return first.value;
   return others.reduce(

@@ -45,6 +45,8 @@ function parseItem({ members, isAdded, isNamed }) {
     unitSize: size?.value ?? null,
     count: combineCounts(counts),
     countWord: last(counts)?.unit ?? null,
+    start: members[0].start,
+    end: last(members).end,
     isAdded,
     isNamed,
     isExact:
@@ -72,6 +74,14 @@ function removeRestatement(items) {
   return !items[1].isAdded && isSumOf(items[0], tail) ? tail : items;
 }
 
+/** "20입 (신라면 15입 + 너구리 5입)" gives the sum before its terms. */
+function removeLeadingSum(quantities) {
+  const [first, ...others] = quantities.filter((quantity) => !isSize(quantity));
+  const isBreakdown = others.length > 1 && others.every(({ isNote }) => isNote) && !first.isNote;
+  const isSum = isBreakdown && first.value === sumBy(others, ({ value }) => value);
+  return isSum ? quantities.filter((quantity) => quantity !== first) : quantities;
+}
+
 function isSample(item, mainItem) {
   if (!item.isAdded || item.unitSize === null || item.unitSize === mainItem.unitSize) return false;
   return getTotalSize(item) <= MAX_SAMPLE_SHARE * getTotalSize(mainItem);
@@ -79,6 +89,7 @@ function isSample(item, mainItem) {
 
 /** Groups the quantities found in `text` into the items of a bundle. Most names have one item. */
 export function parseItems(quantities, text) {
-  const items = removeRestatement(groupByItem(quantities, text).map(parseItem).map(inheritSize));
+  const groups = groupByItem(removeLeadingSum(quantities), text);
+  const items = removeRestatement(groups.map(parseItem).map(inheritSize));
   return items.filter((item) => !isSample(item, items[0]));
 }

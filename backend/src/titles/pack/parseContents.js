@@ -3,16 +3,32 @@ import { removeGifts } from './gifts.js';
 import { getTotalSize, parseItems } from './items.js';
 import { findQuantities } from './quantities.js';
 
+const OTHER_PRODUCTS_PATTERN = /(?<=[ a-z\d)]|\d[가-힣]{1,2})(?<!내)[외外](?![가-힣])/;
+const MIN_SHEET_COUNT = 10;
 const TOTAL_TOLERANCE = 0.05;
 
 function normalizeName(name) {
-  return name
-    .replace(/[™®]/g, '')
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/\s+/g, ' ')
-    .replace(/(?<=\d),(?=\d{3})/g, '')
-    .replace(/[×✕]/g, '*');
+  return (
+    name
+      .replace(/[™®]/g, '')
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/\s+/g, ' ')
+      .replace(/(?<=\d),(?=\d{3})/g, '')
+      .replace(/[×✕]/g, '*')
+      // In "100g x6+85g x6", the plus joins two items and not two numbers.
+      .replace(/(?<=[x*] ?\d{1,3})(?= ?\+ ?[\d.]{1,6} ?(?:k?g|m?l))/g, '개')
+  );
+}
+
+/** Cuts "우유 24팩 외 두유, 주스" at 외, unless the quantities follow it: "우유 외 3종 24팩". */
+function removeOtherProducts(text) {
+  const index = text.search(OTHER_PRODUCTS_PATTERN);
+  if (index === -1) return text;
+  const [head, tail] = [text.slice(0, index), text.slice(index + 1)];
+  const hasQuantities = (part) => findQuantities(part).length > 0;
+  const describesHead = hasQuantities(tail) && (!hasQuantities(head) || /^ ?\d/.test(tail));
+  return describesHead ? text : head;
 }
 
 function summarizeItems(items) {
@@ -48,7 +64,12 @@ function applyTotalSize(amount, { value: totalSize, unit, isRange }) {
 function applyTotal(amount, total) {
   if (total.kind === 'size') return applyTotalSize(amount, total);
   const isInsidePackages = amount.unit !== 'piece' && total.kind !== 'package';
-  return isInsidePackages ? amount : applyTotalCount(amount, total);
+  // In "230매 6입 2팩 총 12개", the total is of the boxes that hold the sheets.
+  const isOfPackages =
+    amount.unit === 'piece' &&
+    amount.count >= MIN_SHEET_COUNT * total.value &&
+    amount.count % total.value === 0;
+  return isInsidePackages || isOfPackages ? amount : applyTotalCount(amount, total);
 }
 
 /**
@@ -59,7 +80,7 @@ function applyTotal(amount, total) {
  * apart but cannot give a unit price.
  */
 export function parseContents(name) {
-  const text = removeGifts(normalizeName(name));
+  const text = removeOtherProducts(removeGifts(normalizeName(name)));
   const quantities = findQuantities(text);
   const [totals, terms] = partition(
     quantities.filter(({ kind, isPerItem }) => kind === 'size' || !isPerItem),

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { round, sum } from 'es-toolkit';
 import {
   DEVICE_WORDS,
   PACKAGE_COUNT_WORDS,
@@ -30,7 +30,17 @@ const QUANTITY_PATTERN = new RegExp(
   'g',
 );
 
+// "단백질 24g" is a nutrient, and "2개 구매시" is a condition of the offer.
+const NUTRIENT_PREFIX = /(?:단백질|프로틴|당류|평량) ?$/;
+const CONDITION_SUFFIX = /^ ?(?:구매|주문|단위|한정|까지|부터|이상 ?(?:구매|주문|무료|무배))/;
+const MAX_NUTRIENT_GRAMS = 60;
 const MAX_BARE_COUNT = 200;
+
+function describesContents({ kind, unit, value, start, end }, text) {
+  if (value === 0 || CONDITION_SUFFIX.test(text.slice(end))) return false;
+  if (kind !== 'size') return Number.isInteger(value) && (unit !== null || value <= MAX_BARE_COUNT);
+  return value > MAX_NUTRIENT_GRAMS || !NUTRIENT_PREFIX.test(text.slice(0, start));
+}
 
 function classifyQuantity({ unit, multiplier, amount }, nextText, isDevice) {
   if (unit in SIZE_UNITS) return isDevice && unit === 'g' ? null : 'size';
@@ -47,10 +57,7 @@ function parseQuantity(match, isDevice) {
   const numbers = amount.split(/[+~-]/).map(Number);
   const isRange = /[~-]/.test(amount);
   const number = isRange ? numbers[0] : sum(numbers);
-  const value = Math.round(number * (SIZE_UNITS[unit]?.factor ?? 1) * 1000) / 1000;
-  if (!kind || value === 0) return null;
-  if (kind !== 'size' && !Number.isInteger(value)) return null;
-  if (!unit && value > MAX_BARE_COUNT) return null;
+  const value = round(number * (SIZE_UNITS[unit]?.factor ?? 1), 3);
 
   return {
     kind,
@@ -75,5 +82,5 @@ export function findQuantities(text) {
   const isDevice = DEVICE_WORDS.some((word) => text.includes(word));
   return [...text.matchAll(QUANTITY_PATTERN)]
     .map((match) => parseQuantity(match, isDevice))
-    .filter(Boolean);
+    .filter((quantity) => quantity.kind && describesContents(quantity, text));
 }

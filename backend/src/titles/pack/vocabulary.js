@@ -6,6 +6,7 @@ export const SIZE_UNITS = {
   킬로: { unit: 'g', factor: 1000 },
   키로: { unit: 'g', factor: 1000 },
   g: { unit: 'g', factor: 1 },
+  그램: { unit: 'g', factor: 1 },
   그람: { unit: 'g', factor: 1 },
   l: { unit: 'ml', factor: 1000 },
   리터: { unit: 'ml', factor: 1000 },
@@ -16,7 +17,7 @@ export const SIZE_UNITS = {
 /** Count words for packages. A weight or volume beside one is the size of each package. */
 export const PACKAGE_COUNT_WORDS = parseWords(`
   개 개입 입 팩 팩입 캔 캔입 can 봉 봉지 봉입 병 병입 페트 펫 pet 박스 box 상자 통 포 세트 셋트 set
-  ea 곽 갑 컵 묶음 번들 스틱 파우치 보틀 판 줄 튜브 그릇 t`);
+  ea pack 백 본입 곽 갑 컵 묶음 번들 스틱 파우치 보틀 판 줄 튜브 그릇 t`);
 
 /** The package count words that hold other packages. */
 export const OUTER_COUNT_WORDS = parseWords('박스 box 상자 세트 셋트 set 묶음 번들 판');
@@ -33,7 +34,7 @@ export const GIFT_WORDS = parseWords('증정 사은품');
 /** With one of these words, "256G" is storage and "5G" is a network. */
 export const DEVICE_WORDS = parseWords(`
   ssd hdd nvme ddr ram rtx gtx usb microsd lte wifi 메모리 sd카드 그래픽카드 지포스 라데온 라이젠
-  노트북 태블릿 아이패드 아이폰 갤럭시 스마트폰 자급제 요금제 공유기 미니pc 마우스 키보드 게임기`);
+  lg전자 노트북 태블릿 아이패드 아이폰 갤럭시 스마트폰 자급제 요금제 공유기 미니pc 마우스 키보드 게임기`);
 
 /** Goods whose weight or volume is a capacity, not an amount that the buyer gets. */
 export const CAPACITY_GOODS = parseWords(`

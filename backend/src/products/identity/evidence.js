@@ -1,0 +1,77 @@
+import { intersection, xor } from 'es-toolkit';
+import { measureCoverage } from './wordOverlap.js';
+
+// What a shared brand or a shared multipack says about identity, in syllables of rare words.
+const BRAND_SPECIFICITY = 2;
+const PACK_SPECIFICITY = 2;
+
+/** Measures that set the price, so that a title without them could be any of several products. */
+const DEFINING_DIMENSIONS = ['storage', 'faceValue'];
+
+/**
+ * @typedef {object} Evidence What two keys have in common. Lengths are in syllables.
+ * @property {number} shared The length of the text that both have.
+ * @property {number} added The length of the longer remainder.
+ * @property {number} replaced The length of the shorter remainder: 0 when one contains the other.
+ * @property {{shared: number, added: number, replaced: number}} rare The same, for rare words.
+ * @property {number} specificity How well what they share singles out one product.
+ * @property {number | null} priceRatio Of their closest prices, or null when one has none.
+ * @property {boolean} hasSameOddPrice Unlike 9,900, a price such as 14,244 is no coincidence.
+ * @property {boolean} hasSameItem
+ * @property {boolean} hasSameCode
+ * @property {boolean} hasOmission Whether one leaves out a size, capacity or grade.
+ */
+
+const haveCommonValue = (first, second) => intersection(first, second).length > 0;
+
+function measureOverlap(first, second, field) {
+  const firstCoverage = measureCoverage(first[field], second.words);
+  const secondCoverage = measureCoverage(second[field], first.words);
+  return {
+    shared: Math.min(firstCoverage.shared, secondCoverage.shared),
+    added: Math.max(firstCoverage.extra, secondCoverage.extra),
+    replaced: Math.min(firstCoverage.extra, secondCoverage.extra),
+  };
+}
+
+function measurePriceRatio(firstPrices, secondPrices) {
+  const ratios = firstPrices.flatMap((first) =>
+    secondPrices.map((second) => Math.max(first, second) / Math.min(first, second)),
+  );
+  return ratios.length > 0 ? Math.min(...ratios) : null;
+}
+
+function hasOmission(first, second) {
+  const isOneSided = (dimension) => dimension in first.measures !== dimension in second.measures;
+  return (
+    first.isTruncated ||
+    second.isTruncated ||
+    (first.totalSize === null) !== (second.totalSize === null) ||
+    DEFINING_DIMENSIONS.some(isOneSided) ||
+    xor(first.details, second.details).length > 0
+  );
+}
+
+function compareSignatures(first, second) {
+  const rare = measureOverlap(first, second, 'rareWords');
+  const hasSameBrand = haveCommonValue(first.brands, second.brands);
+  const isMultipack = first.count > 1 && second.count > 1;
+  return {
+    ...measureOverlap(first, second, 'words'),
+    rare,
+    specificity:
+      rare.shared + (hasSameBrand ? BRAND_SPECIFICITY : 0) + (isMultipack ? PACK_SPECIFICITY : 0),
+    hasSameCode: haveCommonValue(first.codes, second.codes),
+    hasOmission: hasOmission(first, second),
+  };
+}
+
+/** @returns {Evidence} */
+export function collectEvidence(first, second) {
+  return {
+    ...compareSignatures(first.signature, second.signature),
+    priceRatio: measurePriceRatio(first.prices, second.prices),
+    hasSameOddPrice: intersection(first.prices, second.prices).some((price) => price % 100 !== 0),
+    hasSameItem: haveCommonValue(first.itemKeys, second.itemKeys),
+  };
+}

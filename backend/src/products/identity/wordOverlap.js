@@ -1,0 +1,52 @@
+import { sumBy, uniq } from 'es-toolkit';
+import { extractConsonants } from './transliteration.js';
+import { isHangul } from './words.js';
+
+const LETTERS_PER_SYLLABLE = 2;
+const MAX_LATIN_WORD_LENGTH = 4;
+const MIN_CONSONANT_COUNT = 3;
+
+/** The length of a word in Hangul syllables. */
+function measureWord(word) {
+  if (isHangul(word)) return word.length;
+  return Math.min(Math.ceil(word.length / LETTERS_PER_SYLLABLE), MAX_LATIN_WORD_LENGTH);
+}
+
+/** A syllable is shared when it has the same neighbour in the other text. */
+function countSharedSyllables(word, otherText) {
+  const hasPairAt = (index) =>
+    index >= 0 && index + 2 <= word.length && otherText.includes(word.slice(index, index + 2));
+  return [...word].filter((syllable, index) => hasPairAt(index - 1) || hasPairAt(index)).length;
+}
+
+function isTransliterated(word, otherWords) {
+  const foreignWords = otherWords.filter((other) => isHangul(other) !== isHangul(word));
+  if (foreignWords.length === 0 || /\d/.test(word)) return false;
+  const consonants = extractConsonants(word);
+  return (
+    consonants.length >= MIN_CONSONANT_COUNT &&
+    [...foreignWords, foreignWords.join('')].some(
+      (other) => extractConsonants(other) === consonants,
+    )
+  );
+}
+
+function measureSharedPart(word, otherWords) {
+  // One or two letters occur inside too many unrelated words.
+  if (/^[a-z]{1,2}$/.test(word))
+    return otherWords.some((other) => other.split(/\d+/).includes(word)) ? 1 : 0;
+
+  const otherText = otherWords.join('');
+  if (otherText.includes(word)) return measureWord(word);
+  const syllableCount = isHangul(word) ? countSharedSyllables(word, otherText) : 0;
+  return syllableCount === 0 && isTransliterated(word, otherWords)
+    ? measureWord(word)
+    : syllableCount;
+}
+
+/** Measures how much of `words` is in `otherWords`, in any order and spacing, in syllables. */
+export function measureCoverage(words, otherWords) {
+  const distinctWords = uniq(words);
+  const shared = sumBy(distinctWords, (word) => measureSharedPart(word, otherWords));
+  return { shared, extra: sumBy(distinctWords, measureWord) - shared };
+}
