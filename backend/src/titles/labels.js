@@ -7,7 +7,8 @@ const MALL_LABEL_BOARDS = ['ppomppu', 'ruliweb', 'clien', 'quasarzone', 'dealbad
 
 const LABEL_FORMS = [
   /^\[+([^[\]]{0,40})\]+/, // [G마켓]
-  /^[([{【]([^()[\]]{0,40}?)[)\]}】]/, // (끌올)
+  /^[([{【]+([^()[\]]{0,40}?)[)\]}】]/, // (끌올)
+  /^\[([^()[\]' ]{1,10})['[]/, // [쿠팡' and [쿠팡[, whose closing key was missed
   /^([^()[\]]{1,20})[)\]]/, // 티멤)
   regex`^(${BARE_LABEL})(?! ?임박)(?=[ ([])`, // 종료
 ];

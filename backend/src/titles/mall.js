@@ -82,11 +82,11 @@ function parseUnlistedMall(label) {
 }
 
 /** Chooses the mall's canonical name, or null. A known mall wins over one that is not listed. */
-export function resolveMall({ column, mallLabel, labels, body, linkMallName }) {
+export function resolveMall({ labels, mallLabel, body, columns, linkMallName }) {
   return (
-    [column, ...labels].map(findKnownMall).find(Boolean) ??
+    [columns.mall, ...labels].map(findKnownMall).find(Boolean) ??
     linkMallName ??
-    parseUnlistedMall(column) ??
+    parseUnlistedMall(columns.mall) ??
     parseUnlistedMall(mallLabel) ??
     findMarketplaceInBody(body) ??
     null

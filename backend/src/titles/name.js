@@ -1,29 +1,30 @@
 import { findKnownMall, findMarketplace } from './mall.js';
 import { normalizeKey } from './normalize.js';
 import { isNotice } from './notices.js';
+import { removeConditions } from './price/condition.js';
 import { globalRegex } from './regex.js';
 import { GIVEAWAY, NET_PRICE_PREFIX } from './vocabulary/amounts.js';
-import { CONDITION, CONDITION_BESIDE_PRICE, CONDITION_SUFFIX } from './vocabulary/conditions.js';
 import { SALES_WORD } from './vocabulary/notices.js';
 import { FREE_SHIPPING, PAID_SHIPPING, SHIPPING_MEMBERSHIP } from './vocabulary/shipping.js';
 
 const WORD_START = '(?<![가-힣a-z0-9])';
 const WORD_END = '(?![가-힣a-z0-9])[_.!]*';
-const FIGURE = String.raw`\d[\d,.]* ?[만천]?원?대?`;
+const FIGURE = String.raw`\d[\d,.]* ?[만천]?원?(?:대| ?언더)?`;
 
 /** Phrases about the deal that writers mix into a product's name. */
 const DEAL_PHRASES = [
   globalRegex`(?:(?:live|라이브|최대|최종)[ _]?)?${NET_PRICE_PREFIX} ?${FIGURE}`,
   globalRegex`${WORD_START}[개병캔팩장봉]당 ?${FIGURE}`,
   globalRegex`${WORD_START}(?:네이버 ?)?${SHIPPING_MEMBERSHIP}? ?(?:${FREE_SHIPPING}|${PAID_SHIPPING})${WORD_END}`,
-  globalRegex`${WORD_START}(?:${CONDITION_BESIDE_PRICE}[/,]){0,4}${CONDITION}(?: ?${CONDITION_SUFFIX}){0,3}${WORD_END}`,
   globalRegex`(?:최대 ?)?[~-]?\d[\d.]{0,3} ?(?:%|퍼) ?(?:추가 ?)?(?:할인|세일|적립|쿠폰|off)${WORD_END}`,
   globalRegex`(?: -|/ ?)\d{1,2}% *$`,
-  globalRegex`${GIVEAWAY}${WORD_END}| 무료 *$`,
+  globalRegex`${GIVEAWAY}${WORD_END}|(?<!개월|달) 무료 *$`,
+  globalRegex`${FIGURE} ?(?:[-=]?>|→) *$`,
   globalRegex`${WORD_START}${SALES_WORD}${WORD_END}`,
 ];
 
 const BRACKET_GROUP = /[([]([^()[\]]*)(?:[)\]]|$)/g;
+const GIFT_LABEL = /증정|제공|사은품|특전/;
 const BONUS_COUNT = /(?<![\d,])\d{1,2}\+\d{1,2}(?![\d,%])/;
 const TOTAL_COUNT = /총 ?\d+[가-힣]{1,2}(?<![원만])/;
 
@@ -55,30 +56,30 @@ function removeNoticeBrackets(text) {
 }
 
 function removeDealPhrases(text) {
-  return DEAL_PHRASES.reduce((result, phrase) => result.replace(phrase, ' '), text);
+  return removeConditions(
+    DEAL_PHRASES.reduce((result, phrase) => result.replace(phrase, ' '), text),
+  );
+}
+
+function isProductLabel(label) {
+  return !isNotice(label) && !findKnownMall(label) && !GIFT_LABEL.test(label);
 }
 
 /** Returns the labels that belong to the product, such as a brand, a platform or "1+1". */
-function selectProductLabels({ labels, mallLabel, body }) {
+function selectProductLabels({ labels, mallLabel, description }) {
   return labels
     .filter((label) => label !== mallLabel || BONUS_COUNT.test(label))
-    .map((label) => (isNotice(label) || findKnownMall(label) ? extractPackText(label) : label))
-    .filter((label) => !normalizeKey(body).includes(normalizeKey(label)));
-}
-
-/** Returns the text that describes the product: what precedes the price, and extras after it. */
-export function getDescription({ head, tail }) {
-  if (!/[\p{L}\d]/u.test(head)) return tail;
-  if (/^ ?\+ ?[가-힣a-z]/i.test(tail) && !isNotice(tail)) return `${head} ${tail}`;
-  return /^ ?(?:외|등(?![가-힣]))/.test(tail) ? `${fixPunctuation(head)} 외` : head;
+    .map((label) => (isProductLabel(label) ? label : extractPackText(label)))
+    .filter((label) => !normalizeKey(description).includes(normalizeKey(label)));
 }
 
 /**
- * Builds the name that a card shows, or '' if nothing is left. Without a price, a discount is all
- * that a post has to say, so deal phrases are removed only when `isPricedProduct` is true.
+ * Builds the name that a card shows, or '' if nothing is left. A sale or a coupon is named by its
+ * terms, so deal phrases are removed only from the name of a single product.
  */
-export function buildName({ parts, description, isPricedProduct }) {
-  const text = [...selectProductLabels(parts), removeNoticeBrackets(description)].join(' ');
-  const productName = isPricedProduct ? fixPunctuation(removeDealPhrases(text)) : '';
+export function buildName({ labels, mallLabel, description, isSingleProduct }) {
+  const productLabels = selectProductLabels({ labels, mallLabel, description });
+  const text = [...productLabels, removeNoticeBrackets(description)].join(' ');
+  const productName = isSingleProduct ? fixPunctuation(removeDealPhrases(text)) : '';
   return productName || fixPunctuation(text);
 }

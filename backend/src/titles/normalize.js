@@ -15,7 +15,8 @@ const TRAILING_NUMBER = /[$₩]? ?\d[\d,.]*(?:만 ?[\d,]*)?$/;
 
 /** Folds character width, removes decorations and collapses whitespace. Keeps letter case. */
 export function normalizeText(text) {
-  const folded = cleanText(text ?? '')
+  if (!text) return '';
+  const folded = cleanText(text)
     .replace(DECORATIONS, ' ')
     .replace(FOLDABLE_CHARACTERS, (characters) => characters.normalize('NFKC'));
   return cleanText(folded.slice(0, MAX_TEXT_LENGTH));

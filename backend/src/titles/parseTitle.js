@@ -1,14 +1,15 @@
 import { classifyProduct } from './classification/classifyProduct.js';
 import { splitLabels } from './labels.js';
 import { resolveMall } from './mall.js';
-import { buildName, getDescription } from './name.js';
+import { buildName } from './name.js';
 import { normalizeKey, normalizeText, normalizeTitle, TRUNCATION_MARK } from './normalize.js';
 import { hasEndedMarker, hasUsedMarker } from './notices.js';
 import { parsePack } from './pack/parsePack.js';
 import { classifyPostType } from './postType.js';
 import { findPriceCondition } from './price/condition.js';
 import { splitAtPrice } from './price/priceClause.js';
-import { buildPriceFields, resolvePrice } from './price/resolvePrice.js';
+import { buildPriceFields } from './price/priceFields.js';
+import { parsePriceColumn, resolvePrice } from './price/resolvePrice.js';
 import { parseShipping } from './shipping.js';
 
 const UNTITLED_NAME = '제목 없음';
@@ -20,41 +21,34 @@ const UNTITLED_NAME = '제목 없음';
 export function parseTitle(post) {
   const { board, boardCategory, linkMallName } = post;
   const title = normalizeTitle(post.title);
-  const mallColumn = normalizeText(post.boardMall);
-  const priceColumn = normalizeText(post.boardPrice);
+  const columns = {
+    mall: normalizeText(post.boardMall),
+    price: normalizeText(post.boardPrice),
+    shipping: normalizeText(post.boardShipping),
+  };
 
-  const parts = splitLabels(title, board);
-  const clause = splitAtPrice(parts.body, board);
-  const mallName = resolveMall({ ...parts, column: mallColumn, linkMallName });
-  const statedPrice = resolvePrice({ title, titlePrice: clause.price, column: priceColumn });
-  const postType = classifyPostType({ head: getDescription(clause), price: statedPrice, mallName });
-  const price = postType === 'promotion' ? null : statedPrice;
-  const priceFields = buildPriceFields(price);
-  const condition = findPriceCondition({
-    price,
-    clause,
-    labels: [mallColumn, ...parts.labels],
-    column: priceColumn,
-  });
+  const { labels, mallLabel, body } = splitLabels(title, board);
+  const mallName = resolveMall({ labels, mallLabel, body, columns, linkMallName });
 
+  const columnPrice = parsePriceColumn(columns.price);
+  const clause = splitAtPrice(body, { board, columnPrice });
+  const statedPrice = resolvePrice({ title, titlePrice: clause.price, columnPrice });
+
+  const postType = classifyPostType({ body, clause, price: statedPrice, mallName });
   const isSingleProduct = postType === 'product';
-  const keepsAmounts = postType === 'promotion' || clause.price?.form === 'several';
-  const description = keepsAmounts ? parts.body : getDescription(clause);
+  const price = postType === 'promotion' ? null : statedPrice;
+  const description = postType === 'promotion' ? body : clause.description;
   const name =
-    buildName({ parts, description, isPricedProduct: isSingleProduct && price !== null }) ||
-    title ||
-    UNTITLED_NAME;
+    buildName({ labels, mallLabel, description, isSingleProduct }) || title || UNTITLED_NAME;
 
   return {
     name,
     normalizedKey: normalizeKey(name),
     mallName,
-    ...priceFields,
-    priceCondition: condition?.type ?? null,
-    priceNote: priceFields.priceNote ?? condition?.note ?? null,
-    ...parseShipping({ clause, labels: parts.labels, column: normalizeText(post.boardShipping) }),
+    ...buildPriceFields(price, findPriceCondition({ price, clause, labels, columns })),
+    ...parseShipping({ clause, labels, columns }),
     isUsed: hasUsedMarker(title),
-    isEnded: hasEndedMarker(parts),
+    isEnded: hasEndedMarker({ labels, body }),
     isSingleProduct,
     pack: isSingleProduct && !name.endsWith(TRUNCATION_MARK) ? parsePack(name) : null,
     ...classifyProduct({ name, mallName, board, boardCategory }),

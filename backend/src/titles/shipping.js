@@ -19,7 +19,7 @@ const MAX_SHIPPING_FEE = 50_000;
 const FREE = `(?:${FREE_SHIPPING}|무료(?! ?(?:반품|교환|체험|배포|증정)))`;
 const FEE = String.raw`₩? ?(?<amount>\d{1,2}[,.]?\d{3}|\d00|\d천|0)(?![\d,.]*\d) ?원?`;
 const MINIMUM = '(?: ?(?:이상|↑))?(?: ?(?:구매|주문))?(?: ?시)?';
-const FIELD_START = String.raw`(?:^|[/,\\]) ?`;
+const FIELD_START = String.raw`(?:[/\\]|(?<!\d),) ?`;
 const FIELD_END = String.raw` ?(?:[()\]…]|$)`;
 
 /** Rules for when shipping is free, most specific first, each with the note that users see. */
@@ -32,7 +32,7 @@ const CONDITION_RULES = [
   ],
   // Without 이상, a count is a minimum only at the start of the field: "10개 무배" is a pack.
   [
-    regex`(?:/ ?|(?=\d+${QUANTITY_UNIT} ?(?:이상|구매)))(?<quantity>\d+${QUANTITY_UNIT})[^\d/()\n]{0,8}${FREE}`,
+    regex`(?:[/\\] ?|(?=\d+${QUANTITY_UNIT} ?(?:이상|구매)))(?<quantity>\d+${QUANTITY_UNIT})[^\d/()\n]{0,8}${FREE}`,
     ({ quantity }) => `${quantity} 이상 무료배송`,
   ],
   [regex`${SHIPPING_CONDITION} ?${FREE}|/ ?${CONDITIONAL_DELIVERY} ?\)`, () => '조건부 무료배송'],
@@ -82,15 +82,15 @@ function parseShippingText(field, otherText = '') {
  * Parses shipping into `{ shippingFee, shippingNote }`. The fee is null when it is unstated, or
  * free only on a condition.
  */
-export function parseShipping({ clause, labels, column }) {
+export function parseShipping({ clause, labels, columns }) {
   const fromTitle = parseShippingText(
     clause.terms + clause.tail,
-    [...labels, clause.head].join('\n'),
+    [...labels, clause.head, clause.qualifier].join('\n'),
   );
-  const fromColumn = column && parseShippingText(`/${column.replace(/^배송비 ?(?!별도)/, '')}`);
+  const fromColumn = parseShippingText(`/${columns.shipping.replace(/^배송비 ?(?!별도)/, '')}`);
 
   // Writers put 무료 in the column and keep its condition for the title.
   const isConditionInTitle = fromColumn?.shippingFee === 0 && fromTitle?.shippingNote;
-  const shipping = isConditionInTitle ? fromTitle : fromColumn || fromTitle;
+  const shipping = isConditionInTitle ? fromTitle : (fromColumn ?? fromTitle);
   return shipping ?? { shippingFee: null, shippingNote: null };
 }

@@ -1,62 +1,71 @@
-import { range } from 'es-toolkit';
+import { regex } from '../regex.js';
 import { CATEGORY_VOCABULARIES } from '../vocabulary/categories/index.js';
+import {
+  BRAND_SUFFIX,
+  COMPOUNDING_SYLLABLES,
+  FALSE_COMPOUNDS,
+  VARIANT_SUFFIX,
+} from '../vocabulary/compounds.js';
 
-const TOKEN = /[가-힣]+|[a-z]+|\d+/g;
+const TOKEN = /[가-힣]+|[a-z]+|\d+|[^ .'-]/g;
 const HANGUL = /^[가-힣]/;
 const MAX_TOKENS_PER_TERM = 4;
 
-/** One syllable ends too many unrelated words (택배, 튀김) to match inside a compound. */
-const MIN_SUFFIX_LENGTH = 2;
 /** A shorter brand starts too many unrelated words (보스턴, 레고랜드) to match before any word. */
-const MIN_PREFIX_LENGTH = 3;
+const MIN_DISTINCTIVE_LENGTH = 3;
 
-/** Endings that leave the head noun of a compound unchanged: 과자세트 is 과자. */
-const PACKAGING_SUFFIX = /(?<=..)(?:선물세트|세트|셋트|모음전|모음|리필|기획|외|류)$/;
+const TRAILING_VARIANT = regex`(?<=..)${VARIANT_SUFFIX}$`;
+const STARTS_WITH_BRAND_SUFFIX = regex`^${BRAND_SUFFIX}`;
 
-function indexTerms(tableName) {
-  return new Map(
-    CATEGORY_VOCABULARIES.flatMap(({ category, [tableName]: terms }) =>
-      terms.flatMap(({ name, aliases }) =>
-        [name, ...aliases].map((spelling) => [spelling.toLowerCase(), { name, category }]),
-      ),
-    ),
-  );
+/** Maps each spelling in the named tables to its term. A false compound maps to null. */
+function indexTerms(...tableNames) {
+  const termsBySpelling = new Map(FALSE_COMPOUNDS.map((word) => [word, null]));
+  for (const vocabulary of CATEGORY_VOCABULARIES) {
+    for (const { name, aliases, isModifier } of tableNames.flatMap((table) => vocabulary[table])) {
+      const term = { name, category: vocabulary.category, isModifier };
+      [name, ...aliases].forEach((spelling) => termsBySpelling.set(spelling.toLowerCase(), term));
+    }
+  }
+  return termsBySpelling;
 }
 
 const KINDS = indexTerms('kinds');
+const BRANDS = indexTerms('brands', 'productLines');
 const HINTS = indexTerms('hints');
-const BRANDS = new Map([...indexTerms('brands'), ...indexTerms('productLines')]);
 
-/** Splits `text` where the script changes, and lists each token joined with up to three more. */
+/** Splits `text` where the script changes. `phrases` holds the token joined with up to three more. */
 function tokenize(text) {
-  const tokens = [...text.matchAll(TOKEN)];
-  return tokens.map(({ index }, position) => {
-    const phrases = tokens
-      .slice(position, position + MAX_TOKENS_PER_TERM)
-      .map((last) => text.slice(index, last.index + last[0].length).replace(/[ .'-]/g, ''));
-    return { index, phrases };
+  const matches = [...text.matchAll(TOKEN)];
+  return matches.map(({ index }, position) => {
+    let phrase = '';
+    const following = matches.slice(position, position + MAX_TOKENS_PER_TERM);
+    return { index, phrases: following.map(([token]) => (phrase += token)) };
   });
 }
 
 /** The head noun of a Korean compound is last: 신비복숭아 is a 복숭아, and 커피머신 is not 커피. */
 function findAtWordEnd(word, terms) {
-  const noun = word.replace(PACKAGING_SUFFIX, '');
-  return range(noun.length - MIN_SUFFIX_LENGTH + 1)
-    .map((start) => terms.get(noun.slice(start)))
-    .find(Boolean);
+  for (let start = 0; start < word.length; start += 1) {
+    const ending = word.slice(start);
+    const canMatch = ending.length > 1 || COMPOUNDING_SYLLABLES.includes(ending);
+    if (canMatch && terms.has(ending)) return terms.get(ending);
+  }
+  return TRAILING_VARIANT.test(word)
+    ? findAtWordEnd(word.replace(TRAILING_VARIANT, ''), terms)
+    : null;
 }
 
-/** A brand leads a compound (동원참치), unless the compound is a kind of its own (애플망고). */
+/** A brand is first in a compound: 동원참치. A short one must fit what follows, unlike 애플망고. */
 function findAtWordStart(word, terms) {
-  const isPrefix = (length) => {
+  for (let length = word.length - 2; length >= 2; length -= 1) {
+    const brand = terms.get(word.slice(0, length));
+    if (brand === undefined) continue;
+    if (brand === null || length >= MIN_DISTINCTIVE_LENGTH) return brand;
     const rest = word.slice(length);
-    if (length >= MIN_PREFIX_LENGTH) return rest.length > 1 || KINDS.has(word);
-    return !KINDS.has(word) && (findAtWordEnd(rest, KINDS) || rest.startsWith('제로'));
-  };
-  const length = range(word.length - 1, 1, -1).find(
-    (candidate) => terms.has(word.slice(0, candidate)) && isPrefix(candidate),
-  );
-  return length && terms.get(word.slice(0, length));
+    const isOwnProduct = findAtWordEnd(rest, KINDS)?.category === brand.category;
+    if (isOwnProduct || STARTS_WITH_BRAND_SUFFIX.test(rest)) return brand;
+  }
+  return null;
 }
 
 function matchTerms(tokens, terms, findInWord) {
@@ -65,8 +74,9 @@ function matchTerms(tokens, terms, findInWord) {
     const { index, phrases } = tokens[position];
     const [word] = phrases;
     const longest = phrases.findLastIndex((phrase) => terms.has(phrase));
-    const term = terms.get(phrases[longest]) ?? (HANGUL.test(word) && findInWord(word, terms));
-    if (term) matches.push({ ...term, index });
+    const term =
+      longest >= 0 ? terms.get(phrases[longest]) : HANGUL.test(word) && findInWord(word, terms);
+    if (term) matches.push({ index, ...term });
     position += Math.max(longest, 0);
   }
   return matches;
@@ -74,7 +84,7 @@ function matchTerms(tokens, terms, findInWord) {
 
 /**
  * Finds the vocabulary's kinds, brands and hints in `text`, each a list of
- * `{ name, category, index }` in order. A term may be written with spaces: "로봇 청소기".
+ * `{ index, name, category, isModifier }` in order. A term may be written with spaces: "로봇 청소기".
  */
 export function findTerms(text) {
   const tokens = tokenize(text.toLowerCase());

@@ -4,7 +4,11 @@ import { buildAlternation } from '../vocabulary/parseTerms.js';
 
 /** Above any real deal, and within PostgreSQL's `integer`. */
 const MAX_AMOUNT = 1_000_000_000;
+/** A title may round its price: "164만" for 1,643,200. */
+const ROUNDING_TOLERANCE = 0.01;
 const TEN_THOUSAND = 10_000;
+
+export const FREE_PRICE = { form: 'exact', value: 0, currency: 'KRW' };
 
 const CURRENCY_BY_SYMBOL = new Map(
   CURRENCIES.flatMap(({ name, aliases }) =>
@@ -13,8 +17,8 @@ const CURRENCY_BY_SYMBOL = new Map(
 );
 const CURRENCY = buildAlternation([...CURRENCY_BY_SYMBOL.keys()].join(' '));
 
-// The lookarounds keep a pattern from matching part of a longer number.
-const NUMBER = String.raw`(?<!\d[,.]{0,2})\d(?:[\d,.]{0,14}\d)?(?![,.]?\d)`;
+// The lookarounds keep a pattern from matching part of a longer number or of a model code.
+const NUMBER = String.raw`(?<!\d[,.]{0,2}|[a-z]-)\d(?:[\d,.]{0,14}\d)?(?![,.]?\d)`;
 const UNIT_END = '(?=$|[^가-힣a-z]|대|부터|무배|무료|유배)';
 
 function parseDecimal(text) {
@@ -55,26 +59,42 @@ const AMOUNT_FORMS = [
   [globalRegex`(?<thousands>${NUMBER}) ?천(?: ?(?<hundreds>\d)백)? ?원`, parseKoreanNumber],
   // ₩12,900
   [globalRegex`₩ ?(?<number>${NUMBER})(?: ?원)?`, parseWonNumber],
-  // 12,900원, and the typo 윈. After a space, 원 must not start another word (원피스).
-  [globalRegex`(?<number>${NUMBER})(?:[원윈]| 원${UNIT_END})`, parseWonNumber],
+  // 12,900원, and its typos. After a space, 원 must not start another word (원피스).
+  [globalRegex`(?<number>${NUMBER})(?:[원윈웡]| 원${UNIT_END})`, parseWonNumber],
 ];
 
-const BARE_NUMBER = globalRegex`(?<![a-z])(?<number>${NUMBER})(?![%+])${UNIT_END}`;
+// A shorter number without a unit is a count.
+const BARE_NUMBER = globalRegex`(?<![a-z])(?=0|[\d,.]{3})(?<number>${NUMBER})(?![%+])${UNIT_END}`;
+
+/** Tells an exact amount from a band ("3만원대") and from either end of a range ("9,900원~"). */
+function getForm(before, after) {
+  if (/^(?:대| ?(?:초반|중반|후반|언더(?![가-힣])))/.test(after)) return 'band';
+  // In "9,900원 ~6/30" the tilde starts a deadline.
+  if (/^ ?(?:~(?! ?\d{1,2}(?:[/.]\d{1,2}(?!\d)|[월일%]))|부터)/.test(after)) return 'from';
+  return /[\d원(] ?~ ?$/.test(before) ? 'varied' : 'exact';
+}
 
 function createAmount(match, value) {
+  const { 0: text, index: start, input, groups } = match;
+  const end = start + text.length;
+  const before = input.slice(0, start);
+  const after = input.slice(end);
   return {
-    start: match.index,
-    end: match.index + match[0].length,
-    text: match[0],
+    start,
+    end,
+    text,
+    before,
+    after,
     value: value <= MAX_AMOUNT ? value : null,
-    currency: CURRENCY_BY_SYMBOL.get(match.groups.symbol?.toLowerCase()) ?? 'KRW',
-    hasUnit: match[0] !== match.groups.number,
+    currency: CURRENCY_BY_SYMBOL.get(groups.symbol?.toLowerCase()) ?? 'KRW',
+    form: getForm(before, after),
+    hasUnit: text !== groups.number,
   };
 }
 
 /**
- * Finds everything in `text` that may be an amount of money, in order, as
- * `{ start, end, text, value, currency, hasUnit }`. `value` is null for a malformed number.
+ * Finds everything in `text` that may be an amount of money, in order, each with the text
+ * `before` and `after` it. `value` is null for a malformed number.
  */
 export function findAmounts(text) {
   const amounts = [];
@@ -93,4 +113,8 @@ export function findAmounts(text) {
 /** Converts a figure whose 만 is implied, such as "2.9", to won. */
 export function parseImpliedTenThousands(text) {
   return parseKoreanNumber({ tenThousands: text });
+}
+
+export function isSameAmount(first, second) {
+  return Math.abs(first - second) <= second * ROUNDING_TOLERANCE;
 }

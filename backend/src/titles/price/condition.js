@@ -1,10 +1,7 @@
 import { globalRegex, regex } from '../regex.js';
 import { NET_PRICE_PREFIX } from '../vocabulary/amounts.js';
 import { CONDITION, CONDITION_SUFFIX, CONDITIONS } from '../vocabulary/conditions.js';
-import { findAmounts } from './amounts.js';
-
-/** A title may round its price: "164만" for a column's 1,643,200. */
-const ROUNDING_TOLERANCE = 0.01;
+import { findAmounts, isSameAmount } from './amounts.js';
 
 const RULES = CONDITIONS.map(({ type, note, word, wordBesidePrice }) => ({
   condition: { type, note },
@@ -12,17 +9,19 @@ const RULES = CONDITIONS.map(({ type, note, word, wordBesidePrice }) => ({
   patternBesidePrice: regex`${wordBesidePrice}`,
 }));
 
-const MENTION = globalRegex`(?:(?<![가-힣])|(?=[가-힣]{4}))${CONDITION}(?: ?${CONDITION_SUFFIX}){0,3}`;
-const BARE_MENTION = /[([] ?(카드|와우) ?[)\]]/;
+const MENTION = globalRegex`(?:(?<![가-힣a-z])|(?=[가-힣]{4}))${CONDITION}(?: ?${CONDITION_SUFFIX}){0,3}`;
+const BARE_MENTION = /[([] ?(?:카드|와우) ?[)\]]|, ?(?:카드|와우|토스|신한|비씨|국민) ?(?:\)|$)/m;
 
 /** What follows a card or membership that is mentioned for something other than the price. */
-const OTHER_BENEFITS = [
+const OTHER_MEANINGS = [
   // Part of a longer word: 유클리드
   /^[가-힣]/,
   // Shipping: 네멤 무배
   /^ ?(?:무배|무료|n?배송)/i,
   // Points or a further discount: 네페 15% 적립, 삼카 5% 추가 할인
   /^ ?(?:최대 ?)?(?:\d+ ?% ?)?(?:적립|추가|페이백|포인트)/,
+  // The membership itself is on sale: 멤버십 6개월권
+  /^ ?\d+ ?(?:개월|년)/,
   // Another amount: 삼카 164만, 네이버페이 2만
   regex`^ ?(?:최대 ?)?(?:${NET_PRICE_PREFIX}|[\d,.]+ ?[만천원]|\d+,\d{3})`,
 ];
@@ -33,34 +32,44 @@ function findBesidePrice(text) {
   return RULES.find(({ patternBesidePrice }) => patternBesidePrice.test(text))?.condition;
 }
 
-function findMentioned(text) {
-  const mentions = [...text.matchAll(MENTION)]
-    .filter(({ 0: mention, index }) => {
-      const after = text.slice(index + mention.length);
-      return !OTHER_BENEFITS.some((pattern) => pattern.test(after));
-    })
-    .map(([mention]) => mention);
-  const rule = RULES.find(({ pattern }) => mentions.some((mention) => pattern.test(mention)));
-  return rule?.condition ?? findBesidePrice(text.match(BARE_MENTION)?.[1] ?? '');
+function statesCondition(textAfterMention) {
+  return !OTHER_MEANINGS.some((pattern) => pattern.test(textAfterMention));
 }
 
-function isSamePrice(titlePrice, price) {
-  return Math.abs(titlePrice?.value - price.value) <= price.value * ROUNDING_TOLERANCE;
+function findMentioned(text) {
+  const mentions = [...text.matchAll(MENTION)]
+    .filter(({ 0: mention, index }) => statesCondition(text.slice(index + mention.length)))
+    .map(([mention]) => mention);
+  const rule = RULES.find(({ pattern }) => mentions.some((mention) => pattern.test(mention)));
+  return rule?.condition ?? findBesidePrice(text.match(BARE_MENTION)?.[0] ?? '');
+}
+
+/** Removes the phrases that state a price condition from a product's name. */
+export function removeConditions(text) {
+  return text.replace(MENTION, (mention, index) =>
+    statesCondition(text.slice(index + mention.length)) ? ' ' : mention,
+  );
 }
 
 /**
  * Finds what `price` depends on, as `{ type: 'card' | 'membership' | null, note }`, or null.
  * A card or membership that belongs to another amount, to shipping or to points is ignored.
  */
-export function findPriceCondition({ price, clause, labels, column }) {
-  if (!price?.value) return null;
+export function findPriceCondition({ price, clause, labels, columns }) {
+  if (!price?.value || price.form === 'net') return null;
 
-  const qualifier = isSamePrice(clause.price, price) ? clause.qualifier : '';
+  const qualifier = isSameAmount(clause.price?.value, price.value) ? clause.qualifier : '';
   const hasAlternativePrice = findAmounts(clause.tail).some(({ value }) => value >= 1000);
-  const parts = [...labels, clause.head, clause.terms, hasAlternativePrice ? '' : clause.tail];
+  const parts = [
+    columns.mall,
+    ...labels,
+    clause.head,
+    clause.terms,
+    hasAlternativePrice ? '' : clause.tail,
+  ];
   const conditions = [
     findBesidePrice(qualifier),
-    findBesidePrice(column.match(/^\D*/)[0]),
+    findBesidePrice(columns.price.match(/^\D*/)[0]),
     findMentioned(parts.join('\n').replaceAll(NET_PRICE_BRACKET, '')),
   ].filter(Boolean);
   return conditions.find(({ type }) => type !== null) ?? conditions[0] ?? null;

@@ -1,3 +1,4 @@
+import { isNotice } from '../notices.js';
 import { regex } from '../regex.js';
 import { PRICE_PREFIX } from '../vocabulary/amounts.js';
 import { CONDITION, CONDITION_BESIDE_PRICE, CONDITION_SUFFIX } from '../vocabulary/conditions.js';
@@ -21,7 +22,7 @@ function scoreCandidate({ before, bracket, hasShippingField }) {
 function isAnotherProduct(text, price, other) {
   if (other.currency !== price.currency || ENDS_WITH_CONDITION.test(other.before)) return false;
   const textBetween = text.slice(price.end, other.start);
-  return /[,/+&].*[가-힣a-z]{2}|^ [가-힣a-z]{2,}.* $/i.test(textBetween);
+  return /[,/+&·].*[가-힣a-z]{2}|^ [가-힣a-z]{2,}.* $/i.test(textBetween);
 }
 
 function selectPrice(text, candidates) {
@@ -33,24 +34,35 @@ function selectPrice(text, candidates) {
   return hasSeveralPrices ? { ...price, form: 'several' } : price;
 }
 
+/** Returns the text that describes the product: what precedes the price, and extras after it. */
+function buildDescription(head, tail) {
+  if (!/[\p{L}\d]/u.test(head)) return tail;
+  if (/^ ?\+ ?[가-힣a-z]/i.test(tail) && !isNotice(tail)) return `${head} ${tail}`;
+  return /^ ?(?:외|등(?![가-힣]))/.test(tail) ? `${head.replace(/[ ,/]+$/, '')} 외` : head;
+}
+
 /**
  * Splits a title's body around its price. For "생수 2L (카드 9,900원/무료) 외 2종", `head` is
- * "생수 2L ", `qualifier` "카드 ", `terms` "/무료)" and `tail` " 외 2종". Without a price, `price`
- * is null and `head` is the whole body.
+ * "생수 2L ", `qualifier` "카드 ", `terms` "/무료)", `tail` " 외 2종" and `description`
+ * "생수 2L 외". Without a price, `price` is null and `head` is the whole body.
  */
-export function splitAtPrice(body, board) {
-  const candidates = findPriceCandidates(body, board);
-  if (candidates.length === 0)
-    return { head: body, qualifier: '', price: null, terms: '', tail: '' };
+export function splitAtPrice(body, { board, columnPrice }) {
+  const candidates = findPriceCandidates(body, { board, columnPrice });
+  if (candidates.length === 0) {
+    return { head: body, qualifier: '', price: null, terms: '', tail: '', description: body };
+  }
 
   const price = selectPrice(body, candidates);
   const start = price.bracket?.start ?? LOOSE_QUALIFIER.exec(price.before)?.index ?? price.start;
   const end = price.bracket?.end ?? price.end;
+  const head = body.slice(0, start);
+  const tail = body.slice(end);
   return {
-    head: body.slice(0, start),
+    head,
     qualifier: body.slice(start, price.start).replace(/^[([]/, ''),
     price,
     terms: body.slice(price.end, end),
-    tail: body.slice(end),
+    tail,
+    description: price.form === 'several' ? body : buildDescription(head, tail),
   };
 }

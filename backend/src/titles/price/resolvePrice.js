@@ -1,19 +1,26 @@
-import { formatWon } from '@salgak/common/money';
 import { regex } from '../regex.js';
-import { GIVEAWAY, VARIED_PRICE } from '../vocabulary/amounts.js';
-import { findAmounts } from './amounts.js';
-import { getPriceForm } from './candidates.js';
+import {
+  FREE_ITEM,
+  FREE_SERVICE,
+  GIVEAWAY,
+  NET_PRICE_PREFIX,
+  VARIED_PRICE,
+} from '../vocabulary/amounts.js';
+import { SHIPPING_MEMBERSHIP } from '../vocabulary/shipping.js';
+import { findAmounts, FREE_PRICE } from './amounts.js';
 
 /** Writers fill a mandatory price column with 1 or 10 when there is no price. */
 const MAX_PLACEHOLDER_PRICE = 10;
 /** A column this many times above or below the title's price has a missing or extra digit. */
 const TYPO_RATIO = 5;
 
-const FREE_PRICE = { form: 'free' };
 const VARIED_PATTERN = regex`${VARIED_PRICE}`;
-const GIVEAWAY_PATTERN = regex`${GIVEAWAY}|(?<!(?:배송비?|택배비|픽업|설치|반품|이상|멤|십|와우) ?)무료(?: ?[)\]]| ?\(|[ !.]*$)`;
+const GIVEAWAY_PATTERN = regex`${GIVEAWAY}`;
+const LONE_FREE_WORD = regex`(?<!(?:${FREE_SERVICE}|${SHIPPING_MEMBERSHIP}) ?)무료(?: ?[()\]…]|[ !.]*$| ?${FREE_ITEM})`;
+const NET_PRICE = regex`${NET_PRICE_PREFIX} ?(?=\d)`;
 
-function parsePriceColumn(column) {
+/** Parses a board's price column, which is free text, or returns null if it states no price. */
+export function parsePriceColumn(column) {
   const [amount] = findAmounts(column);
   if (!amount) {
     if (VARIED_PATTERN.test(column)) return { form: 'varied' };
@@ -21,8 +28,15 @@ function parsePriceColumn(column) {
   }
   if (amount.value === 0) return FREE_PRICE;
   const isPlaceholder = amount.currency === 'KRW' && amount.value <= MAX_PLACEHOLDER_PRICE;
-  if (amount.value === null || isPlaceholder) return null;
-  return { ...amount, form: getPriceForm(column.slice(amount.end)) };
+  return amount.value === null || isPlaceholder ? null : amount;
+}
+
+/** Finds what a title without a price says about it: that the item is free, or its net price. */
+function findImpliedPrice(title) {
+  const [, textAfterNetPrefix = ''] = title.split(NET_PRICE);
+  const [netPrice] = findAmounts(textAfterNetPrefix);
+  if (netPrice?.hasUnit) return { ...netPrice, form: 'net' };
+  return LONE_FREE_WORD.test(title) ? FREE_PRICE : null;
 }
 
 function isTitleMoreReliable(titlePrice, columnPrice) {
@@ -40,33 +54,14 @@ function isTitleMoreReliable(titlePrice, columnPrice) {
 
 /**
  * Chooses between the title's price and the board's price column. Returns
- * `{ form, value?, currency?, text? }`, or null when neither states a price.
+ * `{ form, value, currency }`, or null when neither states a price. `form` is 'exact', 'from',
+ * 'band', 'net', 'varied' or 'several'.
  */
-export function resolvePrice({ title, titlePrice, column }) {
-  const columnPrice = parsePriceColumn(column);
+export function resolvePrice({ title, titlePrice, columnPrice }) {
+  // The amount beside a giveaway is its usual price.
+  if (GIVEAWAY_PATTERN.test(title)) return FREE_PRICE;
   if (titlePrice && columnPrice) {
     return isTitleMoreReliable(titlePrice, columnPrice) ? titlePrice : columnPrice;
   }
-  return columnPrice ?? titlePrice ?? (GIVEAWAY_PATTERN.test(title) ? FREE_PRICE : null);
-}
-
-/** Converts a resolved price to a deal's `price`, `foreignPrice` and `priceNote`. */
-export function buildPriceFields(resolvedPrice) {
-  const fields = { price: null, foreignPrice: null, priceNote: null };
-  const { form, value, currency, text } = resolvedPrice ?? {};
-
-  if (form === 'free') return { ...fields, price: 0 };
-  if (form === 'varied' || form === 'several') return { ...fields, priceNote: '가격 다양' };
-  if (value == null) return fields;
-  if (currency !== 'KRW') {
-    const priceNote = form === 'exact' ? null : '옵션별 가격 다양';
-    return { ...fields, foreignPrice: { currency, amount: value }, priceNote };
-  }
-  if (form === 'from') return { ...fields, priceNote: `${formatWon(value)}부터` };
-  if (form === 'band') return { ...fields, priceNote: formatBand(value, text) };
-  return { ...fields, price: value };
-}
-
-function formatBand(value, text) {
-  return /[만발콩]/.test(text) ? `${value / 10_000}만원대` : `${formatWon(value)}대`;
+  return columnPrice ?? titlePrice ?? findImpliedPrice(title);
 }

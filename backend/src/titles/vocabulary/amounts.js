@@ -12,7 +12,7 @@ export const NET_PRICE_PREFIX = buildAlternation('체감 체감가 체감_가격
 export const NON_PRICE_PREFIX = buildAlternation(`
   개당 병당 캔당 팩당 장당 봉당 롤당 포당 매당 입당 통당 박스당 마리당 켤레당 인당 g당 l당 단가
   배송비 배송료 택배비 유배 착불 설치비 관세
-  적립 적립금 포인트 페이백 캐시백 캐시 환급 최대 최소 정가 정상가 원가 출고가 기존가
+  적립 적립금 포인트 페이백 캐시백 캐시 환급 정가 정상가 원가 출고가 기존가
   rtx gtx rx
 `);
 
@@ -20,7 +20,7 @@ export const NON_PRICE_PREFIX = buildAlternation(`
 export const NON_PRICE_SUFFIX = buildAlternation(`
   권 상품권 금액권 교환권 기프트 상당 짜리 어치 이상 이하 미만 초과 마다 ↑
   할인 쿠폰 적립 증정 페이백 캐시백 환급 지급 지원 포인트 충전 추가 인하 즉시_할인 청구_할인 off
-  결제_시 구매_시 주문_시 쓰고 돌파 화소 시간 mah 에서 -> → =>
+  결제_시 구매_시 주문_시 쓰고 돌파 화소 정대 피스 시간 mah 에서 -> → => >
 `);
 
 /** Words that may stand between a product's name and its price. */
@@ -37,5 +37,11 @@ export const VOUCHER = buildAlternation(`
 export const VARIED_PRICE = buildAlternation('다양 상이 다름 본문 본문_참조 본문_참고');
 
 export const GIVEAWAY = buildAlternation(`
-  일시_무료 한시_무료 한시적_무료 기간_한정_무료 무료_배포 무료_게임 무료_체험 무료_나눔
+  일시_무료 한시_무료 한시적_무료 기간_한정_무료 무료_배포 무료_나눔
 `);
+
+/** Words after 무료 that show the item itself to be free. */
+export const FREE_ITEM = buildAlternation('게임 체험 구독 리딤 등록 이용권 강의 외');
+
+/** Words before 무료 that show something other than the item to be free. */
+export const FREE_SERVICE = buildAlternation('배송 배송비 택배비 직배 픽업 설치 반품 이상 조건부');

@@ -21,13 +21,15 @@ export const MARKETPLACES = parseTerms(`
   29CM W컨셉
 `);
 
-export const GAME_STORES = parseTerms(`
+export const PC_GAME_STORES = parseTerms(`
   스팀|steam 에픽게임즈|에픽|에픽게임|에픽모바일|에픽스토어|epicgames GOG 스토브|stove
+  배틀넷|블리자드샵 유비소프트|ubisoft 다이렉트게임즈 그린맨게이밍|gmg 험블번들|험블|humblebundle
+  파나티컬|fanatical 게이머즈게이트|gamersgate 윈게임스토어 인디갈라|indiegala
+`);
+
+export const CONSOLE_GAME_STORES = parseTerms(`
   닌텐도스토어|닌텐도|한국닌텐도|닌텐도e샵|닌텐도e숍|닌텐도eshop|일본e샵
-  PS스토어|psn|한국ps스토어|플스스토어|플레이스테이션스토어
-  Xbox스토어|xbox|엑스박스|엑박스토어 배틀넷|블리자드샵 유비소프트|ubisoft
-  다이렉트게임즈 그린맨게이밍|gmg 험블번들|험블|humblebundle 파나티컬|fanatical
-  게이머즈게이트|gamersgate 윈게임스토어 인디갈라|indiegala
+  PS스토어|psn|한국ps스토어|플스스토어|플레이스테이션스토어 Xbox스토어|xbox|엑스박스|엑박스토어
   겜우리 게임터치몰 대원샵 예판런 플레이샵|playshop 플레이스위치 소프라노몰|소프라노
 `);
 
@@ -49,13 +51,19 @@ const OTHER_MALLS = parseTerms(`
   종근당건강몰|종근당건강|종근당몰
   이마트 트레이더스 일렉트로마트 홈플러스 롯데마트 코스트코 다이소
   GS25|우리동네gs CU|cu편의점|포켓cu 세븐일레븐 이마트24
-  배달의민족|배민 요기요 땡겨요 맥도날드 버거킹 KFC 롯데잇츠|롯데이츠 파파이스 던킨|던킨도너츠
+  배달의민족|배민 요기요 땡겨요 맥도날드 버거킹 KFC KT멤버십 롯데잇츠|롯데이츠 파파이스 던킨|던킨도너츠
   예스24|yes24 알라딘 교보문고 리디|리디북스 애플TV스토어 MS스토어
   야놀자 여기어때 아고다|agoda 트립닷컴 클룩|klook 마이리얼트립 트립스토어 티켓스토어
 `);
 
 /** Canonical mall names with their aliases, as `[{ name, aliases }]`. */
-export const MALLS = [...MARKETPLACES, ...GAME_STORES, ...APP_STORES, ...OTHER_MALLS];
+export const MALLS = [
+  ...MARKETPLACES,
+  ...PC_GAME_STORES,
+  ...CONSOLE_GAME_STORES,
+  ...APP_STORES,
+  ...OTHER_MALLS,
+];
 
 /** Words that writers append to a mall's name. */
 export const MALL_SUFFIX = buildAlternation(`

@@ -5,6 +5,7 @@ export const SALES_WORD = buildAlternation(`
   특가 초특가 핫딜 타임딜 체험딜 타임_세일 넾다세일 빡세일 역대가 역대급 역대_최저가 최저가 할인가
   할인 할인중 세일 행사 추가_할인 끌올 인기글 재입고 리스탁 취소분 선착순 한정_수량 기간_한정
   예약_판매 예약_구매 사전_예약 예판 무료_반품 오늘만 단_하루 앱_전용 관부가세_포함 강추
+  deal 임박_할인 공동_구매 스타_배송 로켓_배송 국내_배송 전국_무료_배송
 `);
 
 /** Words that show the text of a bracket to be about the deal and not about the product. */

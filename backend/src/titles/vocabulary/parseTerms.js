@@ -7,10 +7,11 @@ export function parseWords(table) {
 
 /**
  * Parses a table of terms. Within an entry, `|` separates the canonical name from its aliases:
- * `'G마켓|지마켓|gmarket 옥션'` has two entries.
+ * `'G마켓|지마켓|gmarket 옥션'` has two entries. An entry
+ * continues on the next line after a trailing `|`.
  */
 export function parseTerms(table) {
-  return parseWords(table).map((entry) => {
+  return parseWords(table.replace(/\|\s+/g, '|')).map((entry) => {
     const [name, ...aliases] = entry.split('|');
     return { name, aliases };
   });

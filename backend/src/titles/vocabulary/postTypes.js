@@ -2,7 +2,7 @@ import { buildAlternation } from './parseTerms.js';
 
 /** Point and click-reward events. Their amounts are earned, not paid. */
 export const REWARD = buildAlternation(`
-  일일_적립 클릭_적립 라이브_예고 종합_차트 네이버_포인트 네이버페이_적립 알림_받기 유튜브_구독
+  일일_적립 클릭_적립 종합_차트 네이버_포인트 네이버페이_적립 알림_받기 유튜브_구독
   출석_체크 출첵 퀴즈 룰렛 응모 친구_초대 쌀먹 앱테크
 `);
 
@@ -21,5 +21,5 @@ export const ROUNDUP = buildAlternation(`
 
 /** Words that announce a sale or other news when a title states no price. */
 export const ANNOUNCEMENT = buildAlternation(`
-  세일 sale 할인 행사 이벤트 프로모션 경품 데이 위크 공지 안내 예고 정보 추천 라방 라이브 % 퍼센트
+  세일 sale 할인 행사 이벤트 프로모션 경품 감사제 공지 안내 예고 라방 라이브_방송 쇼핑_라이브
 `);

@@ -15,6 +15,7 @@ const TABLES_BY_CATEGORY = { digital, food, fashion, home, beauty, travel, game,
  * - `boardCategories`: the boards' own names for the category.
  * - `boards`, `malls`: boards and canonical malls that specialize in it.
  * - `kinds`: product kinds. The first word of an entry is the tag; the rest also select it.
+ * - `modifierKinds`: kinds that are also flavors or parts (망고, SSD), so any other kind beats them.
  * - `brands`, `productLines`: tags too. Their aliases are other spellings of the same name.
  * - `hints`: words that suggest the category but make no useful tag.
  */
@@ -24,7 +25,10 @@ export const CATEGORY_VOCABULARIES = Object.entries(TABLES_BY_CATEGORY).map(
     boardCategories: parseWords(tables.boardCategories ?? ''),
     boards: parseWords(tables.boards ?? ''),
     malls: parseWords(tables.malls ?? ''),
-    kinds: parseTerms(tables.kinds ?? ''),
+    kinds: [
+      ...parseTerms(tables.kinds ?? ''),
+      ...parseTerms(tables.modifierKinds ?? '').map((kind) => ({ ...kind, isModifier: true })),
+    ],
     brands: parseTerms(tables.brands ?? ''),
     productLines: parseTerms(tables.productLines ?? ''),
     hints: parseTerms(tables.hints ?? ''),

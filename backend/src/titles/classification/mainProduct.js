@@ -1,0 +1,36 @@
+import { findTerms } from './findTerms.js';
+
+/** Where a gift, an aside or another product begins. */
+const EXTRAS_START = /\(|\+ ?[^\d ]| 외/g;
+/** Where a size or count begins. Words after it describe the product: "샴푸 1L 레몬". */
+const QUANTITY_START = /\d ?(?:kg|g|ml|l|개|팩|캔|봉|병|입|매|롤|인분)(?![a-z])/gi;
+
+/** Returns the index of the first match of `pattern` after the first of `terms`. */
+function findBoundary(name, pattern, terms) {
+  const firstIndex = Math.min(...terms.map(({ index }) => index));
+  return [...name.matchAll(pattern)].find(({ index }) => index > firstIndex)?.index ?? name.length;
+}
+
+function selectBefore(terms, end) {
+  return terms.filter(({ index }) => index < end);
+}
+
+/** Korean puts the head noun last, so the last kind wins unless it is only a flavor or a part. */
+function selectHeadKind(name, kinds) {
+  const leadingKinds = selectBefore(kinds, findBoundary(name, QUANTITY_START, kinds));
+  return leadingKinds.findLast(({ isModifier }) => !isModifier) ?? leadingKinds.at(-1);
+}
+
+/** Finds the terms of the product that `name` sells, leaving out those of its gifts and extras. */
+export function findMainProductTerms(name) {
+  const { kinds, brands, hints } = findTerms(name);
+  const end = findBoundary(name, EXTRAS_START, [...kinds, ...brands]);
+  const mainKinds = selectBefore(kinds, end);
+  const headKind = selectHeadKind(name, mainKinds);
+  return {
+    headKind,
+    otherKinds: kinds.filter((kind) => kind !== headKind),
+    brands: selectBefore(brands, end),
+    hints,
+  };
+}
