@@ -1,10 +1,10 @@
 import { buildDealOutboundUrl, buildOutboundUrl } from '../prices/affiliateUrls.js';
+import { CONDITION_LABELS } from '../prices/exclusions.js';
 import { getTotalPrice } from '../prices/samples.js';
 
 // A title's own note ("삼성카드 할인가") says more than these.
 const DEFAULT_NOTES = {
-  card: '카드 할인가',
-  membership: '멤버십가',
+  ...CONDITION_LABELS,
   no_price: '가격 미확인',
   foreign_currency: '외화 가격',
 };

@@ -1,3 +1,5 @@
+export const CONDITION_LABELS = { card: '카드 할인가', membership: '멤버십가' };
+
 /**
  * Returns why the price of a deal or a mall observation is excluded from history, or null when it
  * is eligible. Outliers depend on the history, so `buildHistory` finds those.
@@ -13,5 +15,5 @@ export function getPriceExclusion(listing) {
 
 /** A card or membership price stays out of the history, but can still be compared with it. */
 export function isComparablePrice(exclusion) {
-  return exclusion === null || exclusion === 'card' || exclusion === 'membership';
+  return exclusion === null || exclusion in CONDITION_LABELS;
 }

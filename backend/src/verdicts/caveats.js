@@ -1,5 +1,8 @@
 import { formatWon } from '@salgak/common/money';
 import { toDayNumber } from '../prices/dayNumbers.js';
+import { CONDITION_LABELS } from '../prices/exclusions.js';
+import { findLowest } from '../prices/history.js';
+import { isFarFromMedian } from '../prices/outliers.js';
 import { getTotalPrice } from '../prices/samples.js';
 
 const MIN_STALE_DAYS = 2;
@@ -22,6 +25,19 @@ export function describeCheaperSeller({ eligibleSellers }, listing) {
     return `${seller.mallName}에서 ${formatWon(saving)} 더 싸요`;
   }
   return `${seller.mallName}에 ${formatWon(getTotalPrice(seller))}짜리도 있어요`;
+}
+
+/** Qualifies a price at the year's low that a card or membership price has beaten, or returns null. */
+export function describeLowerConditionalPrice({ history, dealListings }, { price }) {
+  if (price > history.yearLow.price) return null;
+  const isCandidate = (other) =>
+    other.exclusion in CONDITION_LABELS &&
+    other.price < price &&
+    toDayNumber(other.checkedAt) >= history.yearStartDay &&
+    !isFarFromMedian(other.price, history.series);
+  const lowest = findLowest(dealListings.filter(isCandidate));
+  if (!lowest) return null;
+  return `${CONDITION_LABELS[lowest.exclusion]}는 ${formatWon(lowest.price)}도 있었어요`;
 }
 
 /** Returns the age of a deal's price in days, or null while it is too recent to mention. */

@@ -1,12 +1,13 @@
 import { formatWon } from '@salgak/common/money';
 import { josa } from 'es-hangul';
 import { findLowest, listEarlierSamples } from '../prices/history.js';
+import { getLowBadge } from '../prices/lowBadge.js';
 import { getUsualPrice } from './usualPrice.js';
 
-const CHEAPER = { final: '싸요', and: '싸고', but: '싸지만' };
-const EQUAL = { final: '같아요', and: '같고', but: '같지만' };
-const CLOSE = { final: '차이예요', and: '차이고', but: '차이지만' };
-const COSTLIER = { final: '비싸요', and: '비싸고', but: '비싸고' };
+const CHEAPER = { final: '싸요', beforeBenefit: '싸고', beforeDrawback: '싸지만' };
+const EQUAL = { final: '같아요', beforeBenefit: '같고', beforeDrawback: '같지만' };
+const CLOSE = { final: '차이예요', beforeBenefit: '차이고', beforeDrawback: '차이지만' };
+const COSTLIER = { final: '비싸요', beforeBenefit: '비싸지만', beforeDrawback: '비싸고' };
 
 function buildPhrase(reference, predicate, amount) {
   const isSimilar = predicate === EQUAL || predicate === CLOSE;
@@ -21,33 +22,37 @@ function findReferenceLow(history, { price, sample }) {
   return { low, name: '이전 최저가' };
 }
 
+function describeDifference(history, { level, listing: { price, sample } }, low) {
+  const amount = formatWon(Math.abs(price - low.price));
+  if (price < low.price) return { predicate: CHEAPER, amount };
+  if (price === low.price) {
+    // A price that never moves equals its low, but is no bargain.
+    const usual = getUsualPrice(history);
+    const isUsual = price === usual.price && !getLowBadge(history, sample);
+    return { predicate: EQUAL, amount: '', label: isUsual ? usual.label : undefined };
+  }
+  if (level === 'good') return { predicate: CLOSE, amount };
+  const percent = Math.round(((price - low.price) * 100) / low.price);
+  return { predicate: COSTLIER, amount: percent > 0 ? `${percent}%` : amount };
+}
+
 /**
  * Words how an assessed price compares with the year's low. A sentence is `phrase`, or
  * `shortPhrase` where space is tight, followed by a form of `predicate`.
  */
-export function compareWithLow(history, { level, listing }) {
-  const { price } = listing;
-  const { low, name } = findReferenceLow(history, listing);
+export function compareWithLow(history, assessment) {
+  const { low, name } = findReferenceLow(history, assessment.listing);
   if (!low) {
-    const phrase = `${formatWon(price)}이 가격 기록 ${history.yearPoints.length}개 중 가장`;
-    return { low: listing, phrase, shortPhrase: '가격 기록 중 가장', predicate: CHEAPER };
+    const phrase = `가격 기록 ${history.yearPoints.length}개 중 가장`;
+    return { low: assessment.listing, phrase, shortPhrase: phrase, predicate: CHEAPER };
   }
 
-  const label = history.points[0].day < history.yearStartDay ? '지난 1년 최저가' : name;
-  const difference = formatWon(Math.abs(price - low.price));
-  const describe = (predicate, amount, subject = label) => ({
+  const lowLabel = history.points[0].day < history.yearStartDay ? '지난 1년 최저가' : name;
+  const { predicate, amount, label = lowLabel } = describeDifference(history, assessment, low);
+  return {
     low,
-    phrase: buildPhrase(`${subject} ${formatWon(low.price)}`, predicate, amount),
-    shortPhrase: buildPhrase(subject, predicate, amount),
+    phrase: buildPhrase(`${label} ${formatWon(low.price)}`, predicate, amount),
+    shortPhrase: buildPhrase(label, predicate, amount),
     predicate,
-  });
-
-  if (price < low.price) return describe(CHEAPER, difference);
-  if (price === low.price) {
-    const usual = getUsualPrice(history);
-    return describe(EQUAL, '', price === usual.price ? usual.label : label);
-  }
-  if (level === 'good') return describe(CLOSE, difference);
-  const percent = Math.round(((price - low.price) * 100) / low.price);
-  return describe(COSTLIER, percent > 0 ? `${percent}%` : difference);
+  };
 }

@@ -1,25 +1,35 @@
 import { formatWon } from '@salgak/common/money';
 import { compact } from 'es-toolkit';
-import { describeCheaperSeller, getStaleDayCount } from './caveats.js';
+import { CONDITION_LABELS } from '../prices/exclusions.js';
+import { getTotalPrice } from '../prices/samples.js';
+import {
+  describeCheaperSeller,
+  describeLowerConditionalPrice,
+  getStaleDayCount,
+} from './caveats.js';
 import { compareWithLow } from './priceComparison.js';
 
 const MAX_LINE_LENGTH = 60;
 const PRAISED_MIN_REACTION = 0.3;
 
-const CONDITION_PREFIXES = { card: '카드 할인가 기준', membership: '멤버십가 기준' };
-
 function buildPrefix({ basis, listing }) {
-  if (basis === 'deal') return CONDITION_PREFIXES[listing.exclusion];
+  if (basis === 'deal') return listing.exclusion && `${CONDITION_LABELS[listing.exclusion]}로는`;
   return `${listing.mallName} ${formatWon(listing.price)}은`;
 }
 
+// The level leaves shipping apart, so the line says where shipping changes the comparison.
 function buildEnding({ predicate, low }, { level, listing, reactionScore }) {
-  if (reactionScore < 0) return `${predicate.but} 반응이 좋지 않아요`;
-  if (listing.shippingFee > (low.shippingFee ?? 0)) {
-    return `${predicate.but} 배송비 ${formatWon(listing.shippingFee)}이 붙어요`;
+  const { price, shippingFee } = listing;
+  if (reactionScore < 0) return `${predicate.beforeDrawback} 반응이 좋지 않아요`;
+  if (shippingFee > (low.shippingFee ?? 0)) {
+    return `${predicate.beforeDrawback} 배송비 ${formatWon(shippingFee)}이 붙어요`;
+  }
+  const totalSaving = getTotalPrice(low) - getTotalPrice(listing);
+  if (shippingFee !== null && price >= low.price && totalSaving > 0) {
+    return `${predicate.beforeBenefit} 배송비까지 치면 ${formatWon(totalSaving)} 싸요`;
   }
   const isPraised = level === 'good' && reactionScore >= PRAISED_MIN_REACTION;
-  return isPraised ? `${predicate.and} 반응도 좋아요` : predicate.final;
+  return isPraised ? `${predicate.beforeBenefit} 반응도 좋아요` : predicate.final;
 }
 
 function describeAge(pricing, listing) {
@@ -34,7 +44,10 @@ export function buildVerdictLine(pricing, assessment) {
   const { phrase, shortPhrase, predicate } = comparison;
   const prefix = buildPrefix(assessment);
   const ending = buildEnding(comparison, assessment);
-  const caveat = describeCheaperSeller(pricing, listing) ?? describeAge(pricing, listing);
+  const caveat =
+    describeCheaperSeller(pricing, listing) ??
+    describeAge(pricing, listing) ??
+    describeLowerConditionalPrice(pricing, listing);
 
   const joinLine = (words, nextSentence) =>
     compact([compact(words).join(' '), nextSentence]).join('. ');
