@@ -8,13 +8,7 @@ import {
   VOUCHER,
 } from '../vocabulary/amounts.js';
 import { SHIPPING_WORD } from '../vocabulary/shipping.js';
-import {
-  findAmounts,
-  FREE_PRICE,
-  getPriceForm,
-  isSameAmount,
-  parseImpliedTenThousands,
-} from './amounts.js';
+import { findAmounts, FREE_PRICE, isSameAmount, parseImpliedTenThousands } from './amounts.js';
 
 /** Boards whose writers drop the 만, so that "2.9" is 29,000 won. */
 const IMPLIED_UNIT_BOARDS = ['eomisae'];
@@ -50,9 +44,9 @@ function isBarePrice({ text, value, before, after, bracket, hasShippingField }) 
 }
 
 /** Whether a round amount is part of the name, as in a voucher or a gift of points. */
-function isFaceValue({ value, before, after, bracket, hasShippingField }, columnPrice) {
+function isFaceValue({ value, form, before, after, bracket, hasShippingField }, columnPrice) {
   if (bracket || hasShippingField || value % 1000 !== 0) return false;
-  if (columnPrice?.currency === 'KRW' && getPriceForm(after) === 'exact') {
+  if (columnPrice?.currency === 'KRW' && form === 'exact') {
     return !isSameAmount(value, columnPrice.value);
   }
   return VOUCHER_PATTERN.test(before + after) && !/[\d만천] ?원|만 ?권/.test(before);
