@@ -6,7 +6,8 @@ export function isTruncated(text) {
 
 /** Whether `fullTitle` could be the title that a list shortened to `truncatedTitle`. */
 export function isCompletionOf(fullTitle, truncatedTitle) {
-  return isTruncated(truncatedTitle) && fullTitle.startsWith(truncatedTitle.replace(ELLIPSIS, ''));
+  const prefix = truncatedTitle.replace(ELLIPSIS, '').replaceAll(' ', '');
+  return isTruncated(truncatedTitle) && fullTitle.replaceAll(' ', '').startsWith(prefix);
 }
 
 /** Whether a board has replaced the title with its notice for a post that moderators hid. */

@@ -1,6 +1,7 @@
 /**
  * @typedef {'invalid_url' | 'private_address' | 'disallowed' | 'backing_off' | 'host_busy'
  *   | 'blocked' | 'server_error' | 'network' | 'timeout' | 'too_large' | 'too_many_redirects'
+ *   | 'unrecognized'
  * } FetchErrorCode
  */
 

@@ -8,7 +8,8 @@ const RATE_LIMIT_STATUSES = [429, 430];
 // Challenge pages are a few kilobytes. The limit avoids parsing every ordinary page twice.
 const MAX_CHALLENGE_PAGE_BYTES = 50_000;
 
-function parseRetryAfterMs(header, now) {
+/** Parses a Retry-After header, in seconds or as a date. Returns undefined if there is none. */
+export function parseRetryAfterMs(header, now) {
   if (header === undefined) return undefined;
   const isSeconds = /^\d+$/.test(header);
   const delayMs = isSeconds ? Number(header) * millisecondsInSecond : Date.parse(header) - now;
