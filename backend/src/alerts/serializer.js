@@ -1,6 +1,4 @@
-import { pick } from 'es-toolkit';
-
-const PRODUCT_FIELDS = ['id', 'name', 'imageUrl', 'category', 'currentLowest', 'lowestEver'];
+import { serializeProductCard } from '../details/serializer.js';
 
 export function serializeKeyword(keyword, weeklyAlertCount = 0) {
   return {
@@ -17,7 +15,7 @@ export function serializeKeyword(keyword, weeklyAlertCount = 0) {
 export function serializeWatch({ watch, product }) {
   return {
     id: watch.id,
-    product: pick(product, PRODUCT_FIELDS),
+    product: serializeProductCard(product),
     baselinePrice: watch.baselinePrice,
     lastNotifiedPrice: watch.lastNotifiedPrice,
     createdAt: watch.createdAt,

@@ -97,5 +97,5 @@ export function createFcmSender({ config, clock }, { projectId, email, key }, en
     }
   }
 
-  return { send, close: () => pool.close() };
+  return { send, close: () => pool.destroy() };
 }

@@ -87,7 +87,8 @@ export async function startFakeApns() {
 
   async function stop() {
     dropConnections();
-    await once(server.close(), 'close');
+    server.close();
+    await once(server, 'close');
   }
 
   return {

@@ -92,10 +92,10 @@ export async function startFakeFcm() {
 
   return {
     ...log,
-    serviceAccount: {
-      project_id: PROJECT_ID,
-      client_email: CLIENT_EMAIL,
-      private_key: privateKey.export({ type: 'pkcs8', format: 'pem' }),
+    credentials: {
+      projectId: PROJECT_ID,
+      email: CLIENT_EMAIL,
+      key: privateKey.export({ type: 'pkcs8', format: 'pem' }),
     },
     endpoint: { origin, tokenUrl: `${origin}/token` },
     revokeAccessTokens: () => accessTokens.clear(),

@@ -4,6 +4,10 @@ import { join } from 'node:path';
 import { startFakeApns } from './fakeApns.js';
 import { startFakeFcm } from './fakeFcm.js';
 
+function formatServiceAccount({ projectId, email, key }) {
+  return JSON.stringify({ project_id: projectId, client_email: email, private_key: key });
+}
+
 // These follow how expo-notifications turns each platform's payload into a notification.
 
 function decodeApnsRequest({ token, payload }) {
@@ -34,7 +38,7 @@ export async function startPushProviders() {
     FCM_SERVICE_ACCOUNT_FILE: join(keyDirectory, 'service-account.json'),
   };
   await writeFile(environment.APNS_KEY_FILE, apns.credentials.key);
-  await writeFile(environment.FCM_SERVICE_ACCOUNT_FILE, JSON.stringify(fcm.serviceAccount));
+  await writeFile(environment.FCM_SERVICE_ACCOUNT_FILE, formatServiceAccount(fcm.credentials));
 
   function listPushes() {
     return [...apns.requests.map(decodeApnsRequest), ...fcm.requests.map(decodeFcmRequest)];

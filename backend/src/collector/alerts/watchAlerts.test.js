@@ -1,0 +1,181 @@
+import assert from 'node:assert/strict';
+import { beforeEach, describe, it } from 'node:test';
+import { subHours } from 'date-fns';
+import {
+  createSubscriber,
+  postDeal,
+  postMallPrice,
+  runAlertJobs,
+  setUpFakePushSender,
+} from '../../../test/alerts.js';
+import { observePrices } from '../../../test/prices.js';
+import { setUpTestContext } from '../../../test/testContext.js';
+import { enqueueWatchChecks } from '../../alerts/enqueueChecks.js';
+import { resetWatch, saveWatch } from '../../alerts/watches/watches.js';
+import { matchMallItems } from '../../products/matchMallItems.js';
+import { findProduct } from '../../products/queries.js';
+import { refreshDueProducts } from '../prices/refreshDueProducts.js';
+
+const context = await setUpTestContext();
+const { db, clock } = context;
+const pushes = setUpFakePushSender(context);
+
+const NAME = '로지텍 MX Master 3S 마우스';
+const buildTitle = (priceText) => `[G마켓] ${NAME} (${priceText}/무료)`;
+
+async function createMatchableProduct() {
+  const item = { name: NAME, itemKey: '11st:1', mallName: '11번가', price: 100000 };
+  const [id] = await db.runTransaction((transaction) =>
+    matchMallItems(context, [item], transaction),
+  );
+  const history = [5, 4, 3, 2, 1].map((daysAgo) => ({ price: 100000, daysAgo }));
+  await observePrices(context, { id }, history);
+  return findProduct(context, id);
+}
+
+let product;
+let watch;
+beforeEach(async () => {
+  product = await createMatchableProduct();
+  const user = await createSubscriber(context);
+  watch = await saveWatch(context, { userId: user.id, product });
+});
+
+async function listAlertedPrices() {
+  const alerts = await db.AlertLog.findAll({ order: ['sentAt'] });
+  return alerts.map(({ price }) => price);
+}
+
+const getLastNotifiedPrice = async () => (await watch.reload()).lastNotifiedPrice;
+
+describe("a mall's price", () => {
+  it('under the target sends a push that opens the product', async () => {
+    await postMallPrice(context, product, { price: 95000 });
+    const [{ title, body, data }] = pushes;
+    assert.equal(title, NAME);
+    assert.equal(body, '95,000원 · 무료배송 · 11번가 · 살 각\n목표가 100,000원보다 5,000원 낮아요');
+    assert.deepEqual(data, { url: `/products/${product.id}` });
+  });
+
+  it('A1: that returns after a failed check sends no second alert', async () => {
+    await postMallPrice(context, product, { price: 95000 });
+    await postMallPrice(context, product, { price: null, inStock: false });
+    await postMallPrice(context, product, { price: 95000 });
+    assert.deepEqual(await listAlertedPrices(), [95000]);
+  });
+
+  it('A1: that returns after missed observations is neither an alert nor a drop', async () => {
+    await postMallPrice(context, product, { price: 95000 });
+    clock.advance({ days: 3 });
+    await refreshDueProducts(context);
+    await runAlertJobs(context);
+    await postMallPrice(context, product, { price: 95000 });
+    assert.deepEqual(await listAlertedPrices(), [95000]);
+    assert.equal(await db.PriceDrop.count(), 0);
+  });
+
+  it('A2: alerts again at 1% under the last alert, not under the last price', async () => {
+    for (const price of [95000, 94500, 94000]) await postMallPrice(context, product, { price });
+    assert.deepEqual(await listAlertedPrices(), [95000, 94000]);
+  });
+
+  it('P4: for used goods sends no alert', async () => {
+    await postMallPrice(context, product, { price: 70000, isUsed: true, mallName: '옥션' });
+    assert.deepEqual(pushes, []);
+  });
+
+  it('that is unchanged enqueues no job', async () => {
+    await observePrices(context, product, [{ price: 100000 }]);
+    await enqueueWatchChecks(context, [product.id]);
+    assert.deepEqual(await db.select('SELECT id FROM graphile_worker.jobs'), []);
+  });
+});
+
+describe('a posted deal', () => {
+  it('under the target sends a push that opens the deal', async () => {
+    const deal = await postDeal(context, { title: buildTitle('90,000원') });
+    assert.deepEqual(
+      pushes.map(({ data }) => data.url),
+      [`/deals/${deal.id}`],
+    );
+    assert.equal(await getLastNotifiedPrice(), 90000);
+  });
+
+  it('that also matches a keyword is one price alert', async () => {
+    const user = await createSubscriber(context, { keywords: ['로지텍'] });
+    await saveWatch(context, { userId: user.id, product });
+    await postDeal(context, { title: buildTitle('90,000원') });
+    const alerts = await db.AlertLog.findAll({ where: { userId: user.id } });
+    assert.deepEqual(
+      alerts.map(({ kind }) => kind),
+      ['price'],
+    );
+  });
+
+  it('that is edited to a lower price sends no second push', async () => {
+    await postDeal(context, { postId: '7', title: buildTitle('90,000원') });
+    await postDeal(context, { postId: '7', title: buildTitle('85,000원') });
+    assert.equal(pushes.length, 1);
+  });
+
+  it('is not announced again when a mall shows the same price', async () => {
+    await postDeal(context, { title: buildTitle('90,000원') });
+    await postMallPrice(context, product, { price: 90000 });
+    assert.equal(pushes.length, 1);
+  });
+
+  it('at a card-only price sends no alert', async () => {
+    await postDeal(context, { title: buildTitle('삼성카드 90,000원') });
+    assert.deepEqual(pushes, []);
+  });
+});
+
+describe('a silent deal under the target', () => {
+  beforeEach(() =>
+    postDeal(context, { title: buildTitle('90,000원'), postedAt: subHours(clock.now(), 3) }),
+  );
+
+  it('does not fire the watch at a later check', async () => {
+    await postMallPrice(context, product, { price: 100000 });
+    assert.deepEqual([pushes.length, await getLastNotifiedPrice()], [0, null]);
+  });
+
+  it('lets a new deal at the same price fire the watch', async () => {
+    const deal = await postDeal(context, { board: 'clien', title: buildTitle('90,000원') });
+    assert.deepEqual(
+      pushes.map(({ data }) => data.url),
+      [`/deals/${deal.id}`],
+    );
+  });
+});
+
+describe('an outlier under the target', () => {
+  beforeEach(() => postDeal(context, { postId: '7', title: buildTitle('9,900원') }));
+
+  it('is announced once, as needing a check', async () => {
+    await postDeal(context, { postId: '7', title: buildTitle('9,800원') });
+    assert.equal(pushes.length, 1);
+    assert.match(pushes[0].body, /^가격 확인 필요 · 9,900원/);
+  });
+
+  it('leaves lastNotifiedPrice alone', async () => {
+    assert.equal(await getLastNotifiedPrice(), null);
+  });
+});
+
+describe('a watch that was reset', () => {
+  beforeEach(async () => {
+    await postMallPrice(context, product, { price: 95000 });
+    await resetWatch(context, { userId: watch.userId, product });
+  });
+
+  it('does not fire while the price is unchanged', async () => {
+    await postMallPrice(context, product, { price: 95000 });
+    assert.deepEqual(await listAlertedPrices(), [95000]);
+  });
+
+  it('fires when the price next moves under the target', async () => {
+    for (const price of [100000, 97000]) await postMallPrice(context, product, { price });
+    assert.deepEqual(await listAlertedPrices(), [95000, 97000]);
+  });
+});
