@@ -1,25 +1,65 @@
 import { normalizeSearchText } from '@salgak/common/search';
-import { maxBy } from 'es-toolkit';
+import { maxBy, meanBy, sortBy } from 'es-toolkit';
 import { cleanText } from '../core/text.js';
 import { extractSearchGrams } from '../core/textSearch.js';
-import { removeGifts } from '../titles/pack/gifts.js';
+import { removeExtras } from '../titles/pack/extras.js';
 import { parsePack } from '../titles/pack/parsePack.js';
+import { buildSignature } from './identity/signature.js';
+import { measureCoverage } from './identity/wordOverlap.js';
+import { countFillers } from './identity/words.js';
 
-/** Prefers a name that gives a unit price, then one with little punctuation. */
-function scoreName({ name, pack }) {
-  const punctuationCount = name.replace(/[\p{L}\p{N}\s.]/gu, '').length;
-  return (pack?.unitSize ? 1 : 0) - punctuationCount / name.length;
+/** What each trait adds to the score of a name. */
+const WEIGHTS = {
+  hasSize: 10,
+  hasBrand: 5,
+  isTruncated: -20,
+  unsharedSyllable: -0.75,
+  omittedSyllable: -0.5,
+  filler: -1,
+  punctuationMark: -1,
+  character: -0.1,
+  space: 0.05,
+};
+
+/** Gifts and the other products of a post belong to one offer, not to the product. */
+function cleanName(name) {
+  return cleanText(removeExtras(name)).replace(/[ ,/.]+$/, '') || name;
 }
 
-function describeKey({ name: listedName, normalizedKey }) {
-  // A gift belongs to one offer, not to the product.
-  const name = cleanText(removeGifts(listedName)).replace(/[\s,/]+$/, '') || listedName;
-  return { name, normalizedKey, pack: parsePack(name) };
+/** The best name is complete and plain, and says what the product's other names say. */
+function scoreName({ name, signature }, candidates) {
+  const { words, totalSize, brands, isTruncated } = signature;
+  const otherWordLists = candidates.map((candidate) => candidate.signature.words);
+  const traits = {
+    hasSize: totalSize !== null,
+    hasBrand: brands.length > 0,
+    isTruncated,
+    unsharedSyllable: meanBy(otherWordLists, (others) => measureCoverage(words, others).extra),
+    omittedSyllable: meanBy(otherWordLists, (others) => measureCoverage(others, words).extra),
+    filler: countFillers(name.toLowerCase()),
+    punctuationMark: name.replace(/[\p{L}\p{N} .]/gu, '').length,
+    character: name.replaceAll(' ', '').length,
+    space: name.split(' ').length - 1,
+  };
+  return Object.entries(traits).reduce((sum, [trait, value]) => sum + WEIGHTS[trait] * value, 0);
 }
 
-/** Returns the name, pack and search columns of a product, from the clearest of its keys. */
+/** Returns the name, pack and search columns of a product, from the best named of its keys. */
 export function describeProduct(keys) {
-  const description = maxBy(keys.map(describeKey), scoreName);
-  const searchText = normalizeSearchText(description.name);
-  return { ...description, searchText, searchGrams: extractSearchGrams(searchText) };
+  const candidates = sortBy(keys, ['normalizedKey']).map((key) => ({
+    name: cleanName(key.name),
+    normalizedKey: key.normalizedKey,
+    signature: key.signature ?? buildSignature(key),
+  }));
+  const { name, normalizedKey } = maxBy(candidates, (candidate) =>
+    scoreName(candidate, candidates),
+  );
+  const searchText = normalizeSearchText(name);
+  return {
+    name,
+    normalizedKey,
+    pack: parsePack(name),
+    searchText,
+    searchGrams: extractSearchGrams(searchText),
+  };
 }

@@ -1,7 +1,6 @@
-import { compact, groupBy, partition, uniq } from 'es-toolkit';
+import { compact, difference, uniq } from 'es-toolkit';
 import { updateRows } from '../core/bulkWrites.js';
 import { redirectProduct } from './corrections.js';
-import { describeProduct } from './describeProduct.js';
 import { buildSignature } from './identity/signature.js';
 import { linkDeals } from './matchDeals.js';
 import { deriveKeyFields } from './matching/keys.js';
@@ -45,20 +44,13 @@ function createReplayListings(changes, pinnedListings) {
     }));
 }
 
-/** Renames the products that still have keys, and returns the ids of the others. */
-async function describeProducts({ db }, productIds, transaction) {
-  const options = { order: ['id'], raw: true, transaction };
-  const products = await db.Product.findAll({ where: { id: productIds }, ...options });
-  const keys = await db.ProductKey.findAll({ where: { productId: productIds }, ...options });
-  const keysByProduct = groupBy(keys, (key) => key.productId);
-
-  const [keptProducts, emptyProducts] = partition(products, ({ id }) => id in keysByProduct);
-  const rows = keptProducts.map(({ id, normalizedKey }) => {
-    const namingKey = keysByProduct[id].find((key) => key.normalizedKey === normalizedKey);
-    return { id, ...describeProduct(namingKey ? [namingKey] : keysByProduct[id]) };
-  });
-  await updateRows(db.Product, rows, transaction);
-  return emptyProducts.map(({ id }) => id);
+async function findEmptyProductIds({ db }, productIds, transaction) {
+  const where = { productId: productIds };
+  const keys = await db.ProductKey.findAll({ attributes: ['productId'], where, transaction });
+  return difference(
+    productIds,
+    keys.map((key) => key.productId),
+  );
 }
 
 /** Redirects a product that lost all its deals to the one that took the earliest of them. */
@@ -84,7 +76,8 @@ export async function rebuildProducts(context, { productIds, changes }, transact
   const unlockedChanges = changes.filter(({ deal }) => !deal.isProductLocked);
   const deals = unlockedChanges.map(({ deal }) => deal);
   // A product without deals keeps its keys, since nothing would recreate them.
-  const where = { productId: uniq(deals.map((deal) => deal.productId)), isPinned: false };
+  const rebuiltIds = uniq(deals.map((deal) => deal.productId));
+  const where = { productId: rebuiltIds, isPinned: false };
   await context.db.ProductKey.destroy({ where, transaction });
 
   const pinnedListings = await refreshPinnedKeys(context, productIds, transaction);
@@ -92,7 +85,7 @@ export async function rebuildProducts(context, { productIds, changes }, transact
   const affectedIds = await linkDeals(context, { deals, listings }, transaction);
 
   const redirects = [];
-  for (const sourceId of await describeProducts(context, productIds, transaction)) {
+  for (const sourceId of await findEmptyProductIds(context, rebuiltIds, transaction)) {
     redirects.push(await followDeals(context, { sourceId, deals }, transaction));
   }
   return { affectedIds, redirects: compact(redirects) };

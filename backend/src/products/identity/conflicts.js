@@ -27,8 +27,15 @@ function differInItemCounts({ itemCounts: first }, { itemCounts: second }) {
 function lacksPart(first, second) {
   return first.parts.slice(1).some((part) => {
     const { shared, extra } = measureCoverage(part, second.words);
-    return second.parts.length < first.parts.length ? extra > 0 : shared === 0;
+    return second.parts.length < first.parts.length ? extra > 0 : extra > shared;
   });
+}
+
+/** "라임 24캔 + 디카페인 24캔" has the words of "라임 디카페인 48캔", but is two flavours. */
+function isOnlyAssortment(first, second) {
+  const [mainPart] = first.parts;
+  if (!mainPart || second.parts.length > 0) return false;
+  return first.variants.some((variant) => !mainPart.join('').includes(variant));
 }
 
 function differInKind({ kinds: first }, { kinds: second }) {
@@ -85,18 +92,21 @@ function differInModel(first, second) {
   );
 }
 
+const inEitherOrder = (check) => (first, second) => check(first, second) || check(second, first);
+
 const CONFLICT_CHECKS = Object.entries({
   amount: differInAmount,
   itemCounts: differInItemCounts,
   qualifier: (first, second) => !isEqual(first.qualifiers, second.qualifiers),
   measure: differInMeasure,
   brand: (first, second) => lacksBrand(first, second) && lacksBrand(second, first),
-  variant: (first, second) => lacksVariant(first, second) || lacksVariant(second, first),
+  variant: inEitherOrder(lacksVariant),
   model: differInModel,
   detail: (first, second) => !isEitherSubset(first.details, second.details),
   choice: differInChoice,
   kind: differInKind,
-  bundle: (first, second) => lacksPart(first, second) || lacksPart(second, first),
+  bundle: inEitherOrder(lacksPart),
+  assortment: inEitherOrder(isOnlyAssortment),
 });
 
 /** Returns the name of the first attribute in which two signatures disagree, or null. */

@@ -1,9 +1,8 @@
 import { intersection, xor } from 'es-toolkit';
 import { measureCoverage } from './wordOverlap.js';
 
-// What a shared brand or a shared multipack says about identity, in syllables of rare words.
-const BRAND_SPECIFICITY = 2;
-const PACK_SPECIFICITY = 2;
+/** What each shared trait says about identity, in syllables of rare words. */
+const TRAIT_WEIGHTS = { brand: 2, multipack: 2, size: 1 };
 
 /** Measures that set the price, so that a title without them could be any of several products. */
 const DEFINING_DIMENSIONS = ['storage', 'faceValue'];
@@ -42,7 +41,8 @@ function measurePriceRatio(firstPrices, secondPrices) {
 }
 
 function hasOmission(first, second) {
-  const isOneSided = (dimension) => dimension in first.measures !== dimension in second.measures;
+  const isOneSided = (dimension) =>
+    first.measures[dimension]?.length !== second.measures[dimension]?.length;
   return (
     first.isTruncated ||
     second.isTruncated ||
@@ -52,15 +52,18 @@ function hasOmission(first, second) {
   );
 }
 
+function scoreSharedTraits(first, second) {
+  const brandScore = haveCommonValue(first.brands, second.brands) ? TRAIT_WEIGHTS.brand : 0;
+  if (first.count > 1 && second.count > 1) return brandScore + TRAIT_WEIGHTS.multipack;
+  return brandScore + (first.totalSize && second.totalSize ? TRAIT_WEIGHTS.size : 0);
+}
+
 function compareSignatures(first, second) {
   const rare = measureOverlap(first, second, 'rareWords');
-  const hasSameBrand = haveCommonValue(first.brands, second.brands);
-  const isMultipack = first.count > 1 && second.count > 1;
   return {
     ...measureOverlap(first, second, 'words'),
     rare,
-    specificity:
-      rare.shared + (hasSameBrand ? BRAND_SPECIFICITY : 0) + (isMultipack ? PACK_SPECIFICITY : 0),
+    specificity: rare.shared + scoreSharedTraits(first, second),
     hasSameCode: haveCommonValue(first.codes, second.codes),
     hasOmission: hasOmission(first, second),
   };

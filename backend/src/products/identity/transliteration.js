@@ -1,4 +1,8 @@
 import { romanize } from 'es-hangul';
+import { memoize } from 'es-toolkit';
+
+// There are 11,172 syllables, which bounds the cache.
+const romanizeSyllable = memoize((syllable) => romanize(syllable));
 
 /** Spellings that Korean writes with the same or a similar consonant, in order of precedence. */
 const CONSONANT_CLASSES = [
@@ -17,7 +21,7 @@ const CONSONANT_CLASSES = [
 export function extractConsonants(word) {
   return CONSONANT_CLASSES.reduce(
     (text, [pattern, consonant]) => text.replace(pattern, consonant),
-    word.replace(/[가-힣]/g, (syllable) => romanize(syllable)),
+    word.replace(/[가-힣]/g, romanizeSyllable),
   )
     .replace(/[^kmnpst]/g, '')
     .replace(/(.)\1+/g, '$1');

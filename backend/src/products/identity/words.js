@@ -41,3 +41,10 @@ export function extractWords(text) {
 export function selectRareWords(words) {
   return words.join(' ').replace(COMMON_WORD_PATTERN, ' ').match(/\S+/g) ?? [];
 }
+
+export function countFillers(text) {
+  const wholeWords = (text.match(WORD_PATTERN) ?? []).filter((word) =>
+    WHOLE_WORD_FILLER_SET.has(word),
+  );
+  return wholeWords.length + (text.match(FILLER_PATTERN) ?? []).length;
+}

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { compact, orderBy } from 'es-toolkit';
-import { describeProduct } from '../describeProduct.js';
 import { rankDisagreement, scoreMatch } from '../identity/compareKeys.js';
 import { createKey, recordEvidence } from './keys.js';
 
@@ -10,14 +9,18 @@ const MAX_EXEMPLAR_COUNT = 8;
  * @typedef {object} Catalog The part of the catalogue that a batch can touch, changed in place.
  * @property {Map<string, object>} keys By key id.
  * @property {Map<string, object[]>} exemplars By product id. A product without keys has no entry.
- * @property {object[]} newProducts
+ * @property {Map<string, string>} newProducts Categories by product id.
+ * @property {Set<string>} extendedProductIds Products that gained an exemplar.
  * @property {Map<string, string>} resolvedDeals Product ids of deals that were pending, by deal id.
  */
 
 function attachKey(catalog, key, productId) {
   const exemplars = catalog.exemplars.get(productId) ?? [];
   const isExemplar = exemplars.length < MAX_EXEMPLAR_COUNT;
-  if (isExemplar) catalog.exemplars.set(productId, [...exemplars, key]);
+  if (isExemplar) {
+    catalog.exemplars.set(productId, [...exemplars, key]);
+    catalog.extendedProductIds.add(productId);
+  }
   if (key.pendingDealId) catalog.resolvedDeals.set(key.pendingDealId, productId);
   Object.assign(key, { productId, pendingDealId: null, isExemplar });
 }
@@ -44,10 +47,10 @@ function findVacantProductId(catalog, { previousProductId }) {
   return catalog.exemplars.has(previousProductId) ? undefined : previousProductId;
 }
 
-function addProduct(catalog, keys, category) {
-  const product = { id: randomUUID(), ...describeProduct(keys), category };
-  catalog.newProducts.push(product);
-  return product.id;
+function addProduct(catalog, category) {
+  const productId = randomUUID();
+  catalog.newProducts.set(productId, category);
+  return productId;
 }
 
 function chooseProductId(catalog, listing, key, matches) {
@@ -57,9 +60,8 @@ function chooseProductId(catalog, listing, key, matches) {
   const existingId = member?.productId ?? findVacantProductId(catalog, listing);
   if (existingId) return existingId;
 
-  const pendingMatch = matches.find((match) => !match.productId);
-  const isConfirmed = listing.isPinned || key.pendingDealId || pendingMatch;
-  return isConfirmed ? addProduct(catalog, compact([pendingMatch, key]), listing.category) : null;
+  const hasSecondListing = key.pendingDealId || matches.some((match) => !match.productId);
+  return listing.isPinned || hasSecondListing ? addProduct(catalog, listing.category) : null;
 }
 
 function assignKey(catalog, listing, key) {

@@ -13,7 +13,7 @@ const MIN_CANDIDATE_WEIGHT = 2;
 function extractGrams(words) {
   const hangul = words.join('').replace(/[^가-힣]/g, '');
   const pairs = [...hangul.slice(1)].map((syllable, index) => hangul[index] + syllable);
-  const latinWords = words.filter((word) => /^[a-z]{3,}$/.test(word));
+  const latinWords = words.filter((word) => /^[a-z\d]{3,}$/.test(word));
   return uniq([...latinWords, ...pairs]).slice(0, MAX_GRAM_COUNT);
 }
 

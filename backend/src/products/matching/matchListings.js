@@ -1,5 +1,6 @@
-import { compact, groupBy, isEqual, uniq, uniqBy } from 'es-toolkit';
+import { compact, groupBy, isEqual, partition, uniq, uniqBy } from 'es-toolkit';
 import { updateRows, upsertRows } from '../../core/bulkWrites.js';
+import { describeProduct } from '../describeProduct.js';
 import { findConflict } from '../identity/conflicts.js';
 import { assignProducts } from './assignProducts.js';
 import { indexListings } from './candidateIndex.js';
@@ -35,9 +36,18 @@ async function loadCatalog({ db }, listings, transaction) {
   return {
     keys: new Map(keys.map((key) => [key.id, key])),
     exemplars: new Map(Object.entries(groupBy(exemplars, (key) => key.productId))),
-    newProducts: [],
+    newProducts: new Map(),
+    extendedProductIds: new Set(),
     resolvedDeals: new Map(),
   };
+}
+
+async function saveProducts({ db }, { exemplars, newProducts, extendedProductIds }, transaction) {
+  const rows = [...extendedProductIds].map((id) => ({ id, ...describeProduct(exemplars.get(id)) }));
+  const [newRows, renamedRows] = partition(rows, ({ id }) => newProducts.has(id));
+  const addCategory = (row) => ({ ...row, category: newProducts.get(row.id) });
+  await upsertRows(db.Product, newRows.map(addCategory), transaction);
+  await updateRows(db.Product, renamedRows, transaction);
 }
 
 /**
@@ -57,7 +67,7 @@ export async function matchListings(context, listings, transaction) {
     (key) => !isEqual(key, storedKeys.get(key.id)),
   );
   const resolvedDeals = [...catalog.resolvedDeals].map(([id, productId]) => ({ id, productId }));
-  await upsertRows(db.Product, catalog.newProducts, transaction);
+  await saveProducts(context, catalog, transaction);
   await upsertRows(db.ProductKey, changedKeys, transaction);
   await updateRows(db.Deal, resolvedDeals, transaction);
   return productIds;

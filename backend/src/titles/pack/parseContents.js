@@ -1,9 +1,8 @@
 import { partition, sumBy, uniq } from 'es-toolkit';
-import { removeGifts } from './gifts.js';
+import { removeExtras } from './extras.js';
 import { getTotalSize, parseItems } from './items.js';
 import { findQuantities } from './quantities.js';
 
-const OTHER_PRODUCTS_PATTERN = /(?<=[ a-z\d)]|\d[가-힣]{1,2})(?<!내)[외外](?![가-힣])/;
 const MIN_SHEET_COUNT = 10;
 const TOTAL_TOLERANCE = 0.05;
 
@@ -19,16 +18,6 @@ function normalizeName(name) {
       // In "100g x6+85g x6", the plus joins two items and not two numbers.
       .replace(/(?<=[x*] ?\d{1,3})(?= ?\+ ?[\d.]{1,6} ?(?:k?g|m?l))/g, '개')
   );
-}
-
-/** Cuts "우유 24팩 외 두유, 주스" at 외, unless the quantities follow it: "우유 외 3종 24팩". */
-function removeOtherProducts(text) {
-  const index = text.search(OTHER_PRODUCTS_PATTERN);
-  if (index === -1) return text;
-  const [head, tail] = [text.slice(0, index), text.slice(index + 1)];
-  const hasQuantities = (part) => findQuantities(part).length > 0;
-  const describesHead = hasQuantities(tail) && (!hasQuantities(head) || /^ ?\d/.test(tail));
-  return describesHead ? text : head;
 }
 
 function summarizeItems(items) {
@@ -80,7 +69,7 @@ function applyTotal(amount, total) {
  * apart but cannot give a unit price.
  */
 export function parseContents(name) {
-  const text = removeOtherProducts(removeGifts(normalizeName(name)));
+  const text = removeExtras(normalizeName(name));
   const quantities = findQuantities(text);
   const [totals, terms] = partition(
     quantities.filter(({ kind, isPerItem }) => kind === 'size' || !isPerItem),

@@ -8,6 +8,7 @@ const OFFER_WORDS = `
   선착순 한정수량 품절임박 끌올 인기글 라이브 라방 가격 다양 가능 균일가 역시즌 시즌오프 이월 기념 단독 오늘만
   카드할인 카할 삼성카드 삼카 현대카드 국민카드 신한카드 우리카드 롯데카드 하나카드 농협카드 비씨카드
   멤버십 멤버쉽 네이버멤버십 티멤버십 네멤 네맴 티멤 유클 쓱클럽 와우회원 네이버페이 카카오페이 토스페이 페이코
+  공홈 픽업 출고 특송 온라인 교차 고르기 몰아담기 상품명 원산지 소비기한 유통기한 농할
   골라담기 선택 옵션 모음 모음전 구성 묶음 포함 다수 등등 내외 개당 단품 랜덤 콜라보`;
 
 const PRAISE_WORDS = `
@@ -26,5 +27,5 @@ export const FILLERS = parseWords(`${OFFER_WORDS} ${PRAISE_WORDS}`);
 export const WHOLE_WORD_FILLERS = parseWords(`
   ${COLOR_WORDS} black white gray grey silver
   외 등 총 각 및 택 약 개 원 캔 병 팩 봉 펫 페트 박스 세트 국산 음료 토스 카페 와우 회원 쿠팡 네이버 지마켓 알리
-  카드 종류 이상 임박 기한임박 한정 추가 최대 상품 제품 버전 에디션 타입 사이즈 전용 기획
+  공구 정가 매장 카드 종류 이상 임박 기한임박 한정 추가 최대 상품 제품 버전 에디션 타입 사이즈 전용 기획
   new the of and or by for with can pet box set ea edition`);
