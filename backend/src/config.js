@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { accountConfigShape } from './accounts/config.js';
+import { codeConfigShape } from './codes/config.js';
 import { baseConfigShape, httpServerConfigShape } from './core/config.js';
 import { fetcherConfigShape } from './core/http/config.js';
 import { feedConfigShape } from './deals/config.js';
+import { observationConfigShape } from './observations/config.js';
 import { affiliateConfigShape } from './prices/config.js';
 import { pushConfigShape } from './push/config.js';
 
@@ -18,6 +20,8 @@ export const apiConfigSchema = z.object({
 
 export const workerConfigSchema = z.object({
   ...baseConfigShape,
+  ...codeConfigShape,
   ...fetcherConfigShape,
+  ...observationConfigShape,
   ...pushConfigShape,
 });

@@ -2,6 +2,7 @@ import { pipeline } from 'node:stream';
 import { noop } from 'es-toolkit';
 import iconv from 'iconv-lite';
 import { locateItem } from '../links/identifyMallItem.js';
+import { parseHttpUrl } from '../links/urls.js';
 import { createMallItem, MAX_URL_LENGTH } from '../mallItem.js';
 import { createGoogleMerchantRowSchema } from './googleMerchantRow.js';
 import { naverEpRowSchema } from './naverEpRow.js';
@@ -42,20 +43,27 @@ function buildItemKey({ id, url }) {
   return itemKey ?? `${mall.id}:feed-${encodeURIComponent(id.toWellFormed())}`;
 }
 
+function describeInvalidRow(fields, issues) {
+  const url = parseHttpUrl(fields.link);
+  return {
+    error: issues.map((issue) => describeIssue(issue, fields)).join('; '),
+    ...(url && fields.id && { itemKey: buildItemKey({ id: fields.id, url }) }),
+  };
+}
+
 function parseFields(fields, schema) {
   const { data, error } = schema.safeParse(fields);
-  if (error) return { error: error.issues.map((issue) => describeIssue(issue, fields)).join('; ') };
+  if (error) return describeInvalidRow(fields, error.issues);
 
   const item = createMallItem({ ...data, url: data.url.href, itemKey: buildItemKey(data) });
-  return item
-    ? { item }
-    : { error: `expected a visible title and a link of at most ${MAX_URL_LENGTH} characters` };
+  if (item) return { item };
+  return { error: `expected a visible title and a link of at most ${MAX_URL_LENGTH} characters` };
 }
 
 /**
  * Parses a product feed from an async iterable of Buffers, in constant memory. Yields
- * `{ line, item }` for each valid row and `{ line, error }` for each invalid one, and throws a
- * `FeedError` if the feed is malformed or cut off. `now` decides whether a sale price applies.
+ * `{ line, item }` for each valid row and `{ line, error, itemKey? }` for each invalid one. Throws
+ * a `FeedError` if the feed is malformed or cut off. `now` decides whether a sale price applies.
  */
 export async function* parseFeed(chunks, { format, encoding = DEFAULT_FEED_ENCODING, now }) {
   const { readRows, createSchema } = FORMATS[format];

@@ -21,11 +21,13 @@ const SHORT_LINK_HOSTS = new Set([
   'vo.la',
 ]);
 
-// Matched against host and path, because these hosts also serve links that name their item.
+// Matched against host and path, because these hosts also serve other pages.
 const SHORT_LINK_PATTERNS = [
   /^link\.coupang\.com\/a\//,
   /^link\.(gmarket|auction)\.co\.kr\/(?!gate\b)\w/,
   /^mkt\.shopping\.naver\.com\/link\//,
+  /^(www\.)?dealbada\.com\/bbs\/link\.php/,
+  /^(www\.)?dajooda\.com\/s\//,
   /^toss\.im\/_m\//,
   /^[\w-]+\.onelink\.me\//,
 ];

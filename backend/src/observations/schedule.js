@@ -1,0 +1,28 @@
+import { addKoreanDays, fromKoreanTime, toKoreanDay } from '@salgak/common/koreanTime';
+import { addHours, addMinutes } from 'date-fns';
+
+// After the malls' nightly feed exports, and before most users wake up.
+const DAILY_CHECK_TIME = '05:00';
+const PRIORITY_INTERVAL_HOURS = 3;
+const FIRST_RETRY_MINUTES = 30;
+const MAX_RETRY_COUNT = 3;
+const MAX_BACKOFF_DAYS = 7;
+
+function getDailyCheckTime(now, dayCount) {
+  return fromKoreanTime(addKoreanDays(toKoreanDay(now), dayCount), DAILY_CHECK_TIME);
+}
+
+/**
+ * Returns when a target is due again after a check at `now`. `missCount` is the number of checks
+ * in a row, this one included, that gave no price.
+ */
+export function computeDueAt({ lastOutcome, missCount, isPriority, isConfigured }, now) {
+  if (lastOutcome === 'failed' && missCount <= MAX_RETRY_COUNT) {
+    return addMinutes(now, FIRST_RETRY_MINUTES * 2 ** (missCount - 1));
+  }
+  if (isPriority && ['ok', 'sold-out'].includes(lastOutcome)) {
+    return addHours(now, PRIORITY_INTERVAL_HOURS);
+  }
+  const backoffDays = Math.min(2 ** Math.max(missCount - 1, 0), MAX_BACKOFF_DAYS);
+  return getDailyCheckTime(now, isConfigured ? 1 : backoffDays);
+}
