@@ -1,6 +1,6 @@
 import { findMarketplace } from './mall.js';
 import { regex } from './regex.js';
-import { BARE_LABEL, ENDED_MARKER } from './vocabulary/notices.js';
+import { BARE_LABEL, ENDED_MARKER, NOT_ENDED_SUFFIX } from './vocabulary/notices.js';
 
 /** Boards whose rules put the mall in the title's first square bracket. */
 const MALL_LABEL_BOARDS = ['ppomppu', 'ruliweb', 'clien', 'quasarzone', 'dealbada'];
@@ -10,7 +10,7 @@ const LABEL_FORMS = [
   /^[([{【]+([^()[\]]{0,40}?)[)\]}】]/, // (끌올)
   /^\[([^()[\]' ]{1,10})['[]/, // [쿠팡' and [쿠팡[, whose closing key was missed
   /^([^()[\]]{1,20})[)\]]/, // 티멤)
-  regex`^(${BARE_LABEL})(?! ?임박)(?=[ ([])`, // 종료
+  regex`^(${BARE_LABEL})(?! ?${NOT_ENDED_SUFFIX})(?=[ ([])`, // 종료
 ];
 const LEADING_MALL = /^([^/]{1,10})\//; // 쿠팡/
 const STARTS_WITH_PRICE = /^ ?[\d,]+ ?원 ?(?:$|[/+])/;

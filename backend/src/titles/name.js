@@ -13,13 +13,23 @@ const FIGURE = String.raw`\d[\d,.]* ?[만천]?원?(?:대| ?언더)?`;
 
 /** Phrases about the deal that writers mix into a product's name. */
 const DEAL_PHRASES = [
+  // 체감가 89만
   globalRegex`(?:(?:live|라이브|최대|최종)[ _]?)?${NET_PRICE_PREFIX} ?${FIGURE}`,
-  globalRegex`${WORD_START}[개병캔팩장봉]당 ?${FIGURE}`,
+  // 개당 300원
+  globalRegex`${WORD_START}[개병캔팩장봉]당 ?[\d,]+원대?`,
+  // 네멤 무배
   globalRegex`${WORD_START}(?:네이버 ?)?${SHIPPING_MEMBERSHIP}? ?(?:${FREE_SHIPPING}|${PAID_SHIPPING})${WORD_END}`,
+  // 최대 70% 할인
   globalRegex`(?:최대 ?)?[~-]?\d[\d.]{0,3} ?(?:%|퍼) ?(?:추가 ?)?(?:할인|세일|적립|쿠폰|off)${WORD_END}`,
+  // 5,000원 쿠폰 적용
+  globalRegex`${WORD_START}${FIGURE} ?쿠폰(?: ?적용)?${WORD_END}`,
+  // -75%
   globalRegex`(?: -|/ ?)\d{1,2}% *$`,
+  // 일시 무료, but not 3개월 무료
   globalRegex`${GIVEAWAY}${WORD_END}|(?<!개월|달) 무료 *$`,
+  // 30,000원 ->
   globalRegex`${FIGURE} ?(?:[-=]?>|→) *$`,
+  // 특가
   globalRegex`${WORD_START}${SALES_WORD}${WORD_END}`,
 ];
 

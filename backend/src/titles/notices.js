@@ -12,7 +12,7 @@ const NOTICE_PATTERNS = [
   // A date, a period or an hour: 6/8~14, ~6.12, 12시
   /^\d{1,2} ?\/ ?\d{1,2}$|\d[/.] ?\d{1,2} ?~ ?[\d/. ]*$|^~ ?\d{1,2} ?[/.]|\d월 ?\d{1,2}일|^\d{1,2}시(?!리즈)/,
   // An amount that is not a face value: 43만, 9,900원
-  /\d ?(?:[만천]? ?원|만)대?(?![가-힣])/,
+  /^(?!\d{1,2}[만천]원$).*\d ?(?:[만천]? ?원|만)대?(?![가-힣])/,
 ];
 
 const ENDED_LABEL = regex`^${ENDED_MARKER}[ !.]*$`;

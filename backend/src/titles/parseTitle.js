@@ -32,7 +32,7 @@ export function parseTitle(post) {
 
   const columnPrice = parsePriceColumn(columns.price);
   const clause = splitAtPrice(body, { board, columnPrice });
-  const statedPrice = resolvePrice({ title, titlePrice: clause.price, columnPrice });
+  const statedPrice = resolvePrice({ title, titlePrice: clause.price, columnPrice, mallName });
 
   const postType = classifyPostType({ body, clause, price: statedPrice, mallName });
   const isSingleProduct = postType === 'product';

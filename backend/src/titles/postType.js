@@ -1,10 +1,11 @@
 import { findTerms } from './classification/findTerms.js';
 import { regex } from './regex.js';
-import { ANNOUNCEMENT, COUPON, REWARD, ROUNDUP } from './vocabulary/postTypes.js';
+import { PACK_UNIT } from './vocabulary/amounts.js';
+import { ANNOUNCEMENT, COUPON, MOBILE_PLAN, REWARD, ROUNDUP } from './vocabulary/postTypes.js';
 
 /** Beside the name of a points service, an amount below this is a reward. */
 const MAX_REWARD_AMOUNT = 1000;
-const POINTS_SERVICE = /네이버 ?페이/;
+const POINTS_SERVICE = '네이버페이';
 const BENEFIT_KINDS = ['포인트', '쿠폰'];
 /** A larger amount is the price of a product that comes with a coupon. */
 const MAX_COUPON_AMOUNT = 100_000;
@@ -12,6 +13,7 @@ const MAX_COUPON_AMOUNT = 100_000;
 const COUPON_PATTERN = regex`(?<!e)${COUPON}(?! ?(?:적용|가|다운|필요|전))`;
 const ROUNDUP_PATTERN = regex`${ROUNDUP}|(?:최대|~|up ?to) ?~?\d+ ?(?:%|퍼|프로)`;
 const ANNOUNCEMENT_PATTERN = regex`${ANNOUNCEMENT}|(?<![\d.])\d{1,2} ?%$`;
+const MOBILE_PLAN_PATTERN = regex`${MOBILE_PLAN}|\d분.*\d ?(?:gb|기가)|(?:gb|기가).*\d{3}분`;
 const BENEFIT_PATTERNS = [
   COUPON_PATTERN,
   regex`(?<![가-힣])${REWARD}`,
@@ -22,27 +24,27 @@ const BENEFIT_PATTERNS = [
 ];
 
 /** A size, a count, a face value or a model code. */
-const SPECIFICATION =
-  /\d ?(?:kg|g|ml|l|gb|tb|인치|개(?!월)|팩|캔|봉|병|입|매|롤|포(?!인트)|정|구|박스|통|인분|만 ?원권)|[a-z]-?\d{3}|\d{3}[a-z]/i;
+const SPECIFICATION = regex`\d ?(?:${PACK_UNIT}(?!월|인트)|tb|인치|만 ?원권)|[a-z]-?\d{3}|\d{3}[a-z]`;
 const MORE_PRODUCTS = /(?: 등|[ \da-z개]외)(?= |\d|$)/i;
 const PRODUCT_LIST = /[가-힣](?: ?[/,·] ?[가-힣][가-힣 ]*){2}/;
 const ASIDE = /\([^()]*\)/g;
 
 function offersBenefit(text, { price, mallName }) {
-  const isReward = price?.value < MAX_REWARD_AMOUNT && POINTS_SERVICE.test(`${mallName} ${text}`);
+  const namesPointsService = mallName === POINTS_SERVICE || text.includes(POINTS_SERVICE);
+  const isReward = namesPointsService && price?.value < MAX_REWARD_AMOUNT;
   return isReward || BENEFIT_PATTERNS.some((pattern) => pattern.test(text));
 }
 
-/** Whether a product precedes the benefit. Without a price, a kind alone is too vague: "커피 쿠폰". */
+/** Whether the benefit comes with a product. Without a price, a kind alone is too vague: "커피 쿠폰". */
 function namesProduct(text, isPriced) {
   const [subject] = text.split(COUPON_PATTERN);
   if (SPECIFICATION.test(subject)) return true;
-  return isPriced && findTerms(subject).kinds.some(({ name }) => !BENEFIT_KINDS.includes(name));
+  return isPriced && findTerms(text).kinds.some(({ name }) => !BENEFIT_KINDS.includes(name));
 }
 
-function isPromotion({ body, price, mallName }) {
+function isPromotion({ body, clause, price, mallName }) {
   const amount = price?.value ?? 0;
-  if (amount > MAX_COUPON_AMOUNT || (amount > 0 && price.hasShippingField)) return false;
+  if (amount > MAX_COUPON_AMOUNT || (amount > 0 && clause.price?.hasShippingField)) return false;
 
   const text = body.replace(ASIDE, ' ');
   return offersBenefit(text, { price, mallName }) && !namesProduct(text, amount > 0);
@@ -62,10 +64,12 @@ function isRoundup({ clause, price }) {
 
 /**
  * Classifies a post as a `'promotion'` (points, coupons and payment discounts, whose amounts are
- * not prices), a `'roundup'` of many products, or one `'product'`. "A 500g 외 2종" at one price
- * is a product, since writers give the price of the one that they name.
+ * not prices), a mobile `'plan'` (whose introductory fee compares with no other), a `'roundup'` of
+ * many products, or one `'product'`. "A 500g 외 2종" at one price is a product, since writers give
+ * the price of the one that they name.
  */
 export function classifyPostType(post) {
   if (isPromotion(post)) return 'promotion';
+  if (MOBILE_PLAN_PATTERN.test(post.body)) return 'plan';
   return isRoundup(post) ? 'roundup' : 'product';
 }

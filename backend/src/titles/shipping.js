@@ -1,6 +1,7 @@
 import { formatWon } from '@salgak/common/money';
 import { findAmounts } from './price/amounts.js';
 import { regex } from './regex.js';
+import { NON_PRICE_SUFFIX } from './vocabulary/amounts.js';
 import {
   CONDITIONAL_DELIVERY,
   ELECTRONIC_DELIVERY,
@@ -40,8 +41,8 @@ const CONDITION_RULES = [
 ];
 
 const FEE_ANYWHERE = regex`${SHIPPING_FEE}[ :]*${FEE}`;
-const FEE_IN_FIELD = regex`${FIELD_START}${FEE}(?:${FIELD_END}| ?${PAID_SHIPPING}|,| (?!이상))`;
-const FREE_ANYWHERE = regex`(?:(?<![가-힣])|(?<=[원개팩]))${FREE_SHIPPING}|무료 ?배송`;
+const FEE_IN_FIELD = regex`^[^무]*?${FIELD_START}${FEE}(?:${FIELD_END}| ?${PAID_SHIPPING}|,| (?!원|${NON_PRICE_SUFFIX}))`;
+const FREE_ANYWHERE = regex`(?:(?<![가-힣])|(?<=[원개팩]))${FREE_SHIPPING}|무료 ?배송|/ ?무료 ?\)`;
 const FREE_IN_FIELD = regex`${FREE}|${FIELD_START}(?:${FREE_SHIPPING_FIELD}${FIELD_END}|${ELECTRONIC_DELIVERY})`;
 const PAID = regex`(?<![가-힣])${PAID_SHIPPING}|/ ?유료`;
 
@@ -87,7 +88,7 @@ export function parseShipping({ clause, labels, columns }) {
     clause.terms + clause.tail,
     [...labels, clause.head, clause.qualifier].join('\n'),
   );
-  const fromColumn = parseShippingText(`/${columns.shipping.replace(/^배송비 ?(?!별도)/, '')}`);
+  const fromColumn = parseShippingText(`/${columns.shipping.replace(/^배송비(?! ?별도)/, '')}`);
 
   // Writers put 무료 in the column and keep its condition for the title.
   const isConditionInTitle = fromColumn?.shippingFee === 0 && fromTitle?.shippingNote;

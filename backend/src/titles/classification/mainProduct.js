@@ -1,9 +1,11 @@
+import { globalRegex } from '../regex.js';
+import { PACK_UNIT } from '../vocabulary/amounts.js';
 import { findTerms } from './findTerms.js';
 
 /** Where a gift, an aside or another product begins. */
 const EXTRAS_START = /\(|\+ ?[^\d ]| 외/g;
 /** Where a size or count begins. Words after it describe the product: "샴푸 1L 레몬". */
-const QUANTITY_START = /\d ?(?:kg|g|ml|l|개|팩|캔|봉|병|입|매|롤|인분)(?![a-z])/gi;
+const QUANTITY_START = globalRegex`\d ?${PACK_UNIT}(?![a-z])`;
 
 /** Returns the index of the first match of `pattern` after the first of `terms`. */
 function findBoundary(name, pattern, terms) {

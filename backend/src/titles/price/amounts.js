@@ -27,7 +27,7 @@ function parseDecimal(text) {
 
 /** Parses whole won. Commas and dots both group thousands; a misplaced one yields NaN. */
 function parseWholeNumber(text) {
-  return /^\d+(?:[,.]{1,2}\d{3})*$/.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
+  return /^(?:0|[1-9]\d*(?:[,.]{1,2}\d{3})*)$/.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
 }
 
 function parseKoreanNumber({ tenThousands = '0', thousands = '0', hundreds = '0', ones = '0' }) {

@@ -16,20 +16,28 @@ const IMPLIED_UNIT_FIGURE = /^\d{1,2}\.[1-9]$/;
 const IMPLIED_UNIT_SUFFIX = /^(?:$|,| ?~|부터| ?\(| (?:외|등|무배|유배))/;
 const VERSION_PREFIX = /(?:[^ ]|블루투스 |usb |hdmi |ver\.? |사이즈 |us |uk )$/i;
 
+// What follows the slash of a price: a shipping word, a truncation mark or a fee.
 const SHIPPING_FIELD = String.raw`(?:[^/()]{0,14}${SHIPPING_WORD}| ?…| ?(?:무|0|\d{1,2}[,.]?\d00) ?원? ?(?:[)\]…]|$))`;
 const SHIPPING_FIELD_FOLLOWS = regex`^(?: ?(?:~|부터|대|원))* ?/${SHIPPING_FIELD}`;
 const SHIPPING_WORD_FOLLOWS = /^[ ~,(]*(?:무배|무료|유배|배송비)/;
 
-const NON_PRICE_BEFORE = regex`(?:${NON_PRICE_PREFIX}|${NET_PRICE_PREFIX})[ :]*(?:약 ?)?$`;
-const NON_PRICE_AFTER = regex`^ ?${NON_PRICE_SUFFIX}`;
+// In "15% 적립 79,000원" the prefix belongs to the rate.
+const NON_PRICE_BEFORE = regex`(?:(?<!% ?)${NON_PRICE_PREFIX}|${NET_PRICE_PREFIX})[ :]*(?:약 ?)?$`;
+const NON_PRICE_AFTER = regex`^ ?${NON_PRICE_SUFFIX}(?!가|중| ?적용[/)])`;
 const DISCOUNT_LIMIT_BEFORE = /최[대소] ?$/;
 const VOUCHER_PATTERN = regex`${VOUCHER}`;
+const EARLIER_FACE_VALUE = /[\d만천] ?원|만 ?권/;
 const FREE_SHIPPING_THRESHOLD = /^\d{1,2}만 ?원? ?(?:무배|무료)/;
 
+/** Words that stand in place of an amount. */
 const PRICE_WORDS = [
+  // 가격 다양
   [{ form: 'varied' }, regex`가격 ?[은별]? ?${VARIED_PRICE}`],
+  // 다양/무료
   [{ form: 'varied' }, regex`${VARIED_PRICE}(?= ?[/,]${SHIPPING_FIELD})`],
+  // (제품별 상이)
   [{ form: 'varied' }, regex`(?<=[(\[/] ?(?:\S{1,4}별 ?)?)${VARIED_PRICE}(?= ?(?:[)\]]|$))`],
+  // (무료/무료)
   [FREE_PRICE, /(?<=[([] ?)(?:무료|공짜)(?= ?\/)/],
 ];
 
@@ -39,17 +47,16 @@ function isBarePrice({ text, value, before, after, bracket, hasShippingField }) 
   if (value === null || value < 1000) return false;
   if (hasShippingField || SHIPPING_WORD_FOLLOWS.test(after)) return /[,.]|0$/.test(text);
   // "Warhammer 40,000" and "10,000 루멘" are round, so a round number needs a delimiter.
-  if (/,|\..+\./.test(text)) return value % 1000 !== 0 || /[([/] ?$/.test(before);
+  if (/,|\..+\./.test(text)) return value % 1000 !== 0 || /[([/] ?$|[가-힣]$/.test(before);
   return after === '' && value % 10 === 0 && / \/ ?$/.test(before);
 }
 
 /** Whether a round amount is part of the name, as in a voucher or a gift of points. */
 function isFaceValue({ value, form, before, after, bracket, hasShippingField }, columnPrice) {
-  if (bracket || hasShippingField || value % 1000 !== 0) return false;
-  if (columnPrice?.currency === 'KRW' && form === 'exact') {
-    return !isSameAmount(value, columnPrice.value);
-  }
-  return VOUCHER_PATTERN.test(before + after) && !/[\d만천] ?원|만 ?권/.test(before);
+  if (hasShippingField || value % 1000 !== 0) return false;
+  const isVoucher = VOUCHER_PATTERN.test(before + after);
+  if (!columnPrice?.value) return isVoucher && !bracket && !EARLIER_FACE_VALUE.test(before);
+  return isVoucher || (!bracket && form === 'exact' && !isSameAmount(value, columnPrice.value));
 }
 
 function isPrice(candidate, columnPrice) {

@@ -1,6 +1,6 @@
 import { globalRegex, regex } from '../regex.js';
 import { NET_PRICE_PREFIX } from '../vocabulary/amounts.js';
-import { CONDITION, CONDITION_SUFFIX, CONDITIONS } from '../vocabulary/conditions.js';
+import { CONDITION, CONDITION_SUFFIXES, CONDITIONS } from '../vocabulary/conditions.js';
 import { findAmounts, isSameAmount } from './amounts.js';
 
 const RULES = CONDITIONS.map(({ type, note, word, wordBesidePrice }) => ({
@@ -9,8 +9,11 @@ const RULES = CONDITIONS.map(({ type, note, word, wordBesidePrice }) => ({
   patternBesidePrice: regex`${wordBesidePrice}`,
 }));
 
-const MENTION = globalRegex`(?:(?<![가-힣a-z])|(?=[가-힣]{4}))${CONDITION}(?: ?${CONDITION_SUFFIX}){0,3}`;
-const BARE_MENTION = /[([] ?(?:카드|와우) ?[)\]]|, ?(?:카드|와우|토스|신한|비씨|국민) ?(?:\)|$)/m;
+// A word of under four syllables must start a word, since it also occurs inside others.
+const MENTION = globalRegex`(?:(?<![가-힣a-z])|(?=[가-힣]{4}))${CONDITION}${CONDITION_SUFFIXES}`;
+// A short form counts when it ends a bracket or a list: "(카드)", "신한,비씨".
+const BARE_MENTION =
+  /[([] ?(?:카드|와우) ?[)\]]|[,/] ?(?:카드|와우|토스|신한|비씨|국민) ?(?:\)|$)/m;
 
 /** What follows a card or membership that is mentioned for something other than the price. */
 const OTHER_MEANINGS = [

@@ -1,28 +1,31 @@
 import { isNotice } from '../notices.js';
 import { regex } from '../regex.js';
 import { PRICE_PREFIX } from '../vocabulary/amounts.js';
-import { CONDITION, CONDITION_BESIDE_PRICE, CONDITION_SUFFIX } from '../vocabulary/conditions.js';
+import { CONDITION, CONDITION_BESIDE_PRICE, CONDITION_SUFFIXES } from '../vocabulary/conditions.js';
 import { findPriceCandidates } from './candidates.js';
 
-const ENDS_WITH_CONDITION = regex`${CONDITION_BESIDE_PRICE}(?: ?${CONDITION_SUFFIX}){0,3} ?$`;
+const ENDS_WITH_CONDITION = regex`${CONDITION_BESIDE_PRICE}${CONDITION_SUFFIXES} ?$`;
 
+const QUALIFIER_WORDS = `(?:(?:${CONDITION}${CONDITION_SUFFIXES}|${PRICE_PREFIX}) ?){1,3}`;
 // Outside brackets a short form ("카드") may end the product's name, so it counts as a qualifier
-// only after a slash or when it touches the amount.
-const LOOSE_QUALIFIER = regex`(?:(?<=^|[ /,])(?:(?:${CONDITION}(?: ?${CONDITION_SUFFIX}){0,3}|${PRICE_PREFIX}) ?){1,3}|(?<=^|[ /,])${CONDITION_BESIDE_PRICE}|(?<=/ ?)${CONDITION_BESIDE_PRICE} )$`;
+// only when it touches the amount or follows a slash.
+const SHORT_QUALIFIER = `${CONDITION_BESIDE_PRICE}|(?<=/ ?)${CONDITION_BESIDE_PRICE} `;
+const LOOSE_QUALIFIER = regex`(?<=^|[ /,])(?:${QUALIFIER_WORDS}|${SHORT_QUALIFIER})$`;
 
+/** An extra ("+ 파우치") or a size, either of which continues the name after the price. */
+const PRODUCT_DETAIL = regex`^ ?\+ ?[가-힣a-z]|^ [^/,외]*\d(?:gb|tb|kg|g|ml)`;
+
+/** The more of the textbook form "(9,900원/무료)" a candidate has, the likelier it is the price. */
 function scoreCandidate({ before, bracket, hasShippingField }) {
-  const isPlainBracket = Boolean(bracket) && !ENDS_WITH_CONDITION.test(before);
-  const isTextbookForm = Boolean(bracket) && hasShippingField;
-  if (isTextbookForm) return 3;
-  if (hasShippingField) return 2;
-  return isPlainBracket ? 1 : 0;
+  if (hasShippingField) return bracket ? 3 : 2;
+  return bracket && !ENDS_WITH_CONDITION.test(before) ? 1 : 0;
 }
 
 /** Whether `other` prices another product, rather than the same one under a condition. */
 function isAnotherProduct(text, price, other) {
   if (other.currency !== price.currency || ENDS_WITH_CONDITION.test(other.before)) return false;
   const textBetween = text.slice(price.end, other.start);
-  return /[,/+&·].*[가-힣a-z]{2}|^ [가-힣a-z]{2,}.* $/i.test(textBetween);
+  return /[,/+&·].*[가-힣a-z\d][가-힣a-z]|^ [가-힣a-z]{2,}.* $/i.test(textBetween);
 }
 
 function selectPrice(text, candidates) {
@@ -37,7 +40,7 @@ function selectPrice(text, candidates) {
 /** Returns the text that describes the product: what precedes the price, and extras after it. */
 function buildDescription(head, tail) {
   if (!/[\p{L}\d]/u.test(head)) return tail;
-  if (/^ ?\+ ?[가-힣a-z]/i.test(tail) && !isNotice(tail)) return `${head} ${tail}`;
+  if (PRODUCT_DETAIL.test(tail) && !isNotice(tail)) return `${head} ${tail}`;
   return /^ ?(?:외|등(?![가-힣]))/.test(tail) ? `${head.replace(/[ ,/]+$/, '')} 외` : head;
 }
 

@@ -1,3 +1,4 @@
+import { findMarketplace } from '../mall.js';
 import { regex } from '../regex.js';
 import {
   FREE_ITEM,
@@ -6,6 +7,7 @@ import {
   NET_PRICE_PREFIX,
   VARIED_PRICE,
 } from '../vocabulary/amounts.js';
+import { ANNOUNCEMENT, ROUNDUP } from '../vocabulary/postTypes.js';
 import { SHIPPING_MEMBERSHIP } from '../vocabulary/shipping.js';
 import { findAmounts, FREE_PRICE } from './amounts.js';
 
@@ -15,6 +17,7 @@ const MAX_PLACEHOLDER_PRICE = 10;
 const TYPO_RATIO = 5;
 
 const VARIED_PATTERN = regex`${VARIED_PRICE}`;
+const SALE_PATTERN = regex`${ANNOUNCEMENT}|${ROUNDUP}|특가`;
 const GIVEAWAY_PATTERN = regex`${GIVEAWAY}`;
 const LONE_FREE_WORD = regex`(?<!(?:${FREE_SERVICE}|${SHIPPING_MEMBERSHIP}) ?)무료(?: ?[()\]…]|[ !.]*$| ?${FREE_ITEM})`;
 const NET_PRICE = regex`${NET_PRICE_PREFIX} ?(?=\d)`;
@@ -31,16 +34,21 @@ export function parsePriceColumn(column) {
   return amount.value === null || isPlaceholder ? null : amount;
 }
 
+/** 무료 means shipping after an amount and a slash, and alone in a marketplace deal's bracket. */
+function isFreeShipping(title, mallName) {
+  if (/\d[^()]*\/ ?무료 ?\)/.test(title)) return true;
+  return findMarketplace(mallName ?? '') !== null && /\( ?무료 ?\)/.test(title);
+}
+
 /** Finds what a title without a price says about it: that the item is free, or its net price. */
-function findImpliedPrice(title) {
+function findImpliedPrice(title, mallName) {
   const [, textAfterNetPrefix = ''] = title.split(NET_PRICE);
   const [netPrice] = findAmounts(textAfterNetPrefix);
   if (netPrice?.hasUnit) return { ...netPrice, form: 'net' };
-  return LONE_FREE_WORD.test(title) ? FREE_PRICE : null;
+  return LONE_FREE_WORD.test(title) && !isFreeShipping(title, mallName) ? FREE_PRICE : null;
 }
 
 function isTitleMoreReliable(titlePrice, columnPrice) {
-  if (!columnPrice.value) return true;
   // A numeric column cannot say that its price is only the lowest of several.
   if (titlePrice.form === 'varied') return true;
   if (titlePrice.form === 'from') return titlePrice.currency === columnPrice.currency;
@@ -57,11 +65,15 @@ function isTitleMoreReliable(titlePrice, columnPrice) {
  * `{ form, value, currency }`, or null when neither states a price. `form` is 'exact', 'from',
  * 'band', 'net', 'varied' or 'several'.
  */
-export function resolvePrice({ title, titlePrice, columnPrice }) {
+export function resolvePrice({ title, titlePrice, columnPrice, mallName }) {
   // The amount beside a giveaway is its usual price.
   if (GIVEAWAY_PATTERN.test(title)) return FREE_PRICE;
-  if (titlePrice && columnPrice) {
+
+  if (titlePrice && columnPrice?.value) {
     return isTitleMoreReliable(titlePrice, columnPrice) ? titlePrice : columnPrice;
   }
-  return columnPrice ?? titlePrice ?? findImpliedPrice(title);
+  if (titlePrice) return titlePrice;
+  // Writers also enter 0 for a sale, which has no one price.
+  if (columnPrice?.value === 0 && SALE_PATTERN.test(title)) return null;
+  return columnPrice ?? findImpliedPrice(title, mallName);
 }

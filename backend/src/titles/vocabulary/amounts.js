@@ -45,3 +45,8 @@ export const FREE_ITEM = buildAlternation('게임 체험 구독 리딤 등록 �
 
 /** Words before 무료 that show something other than the item to be free. */
 export const FREE_SERVICE = buildAlternation('배송 배송비 택배비 직배 픽업 설치 반품 이상 조건부');
+
+/** Units that make a number a size or a count. */
+export const PACK_UNIT = buildAlternation(
+  'kg g ml l 개 팩 캔 봉 병 입 매 롤 포 정 구 박스 통 인분',
+);

@@ -71,6 +71,8 @@ export const CONDITION = `(?:${CONDITIONS.map(({ word }) => word).join('|')})`;
 export const CONDITION_BESIDE_PRICE = `(?:${CONDITIONS.map((row) => row.wordBesidePrice).join('|')})`;
 
 /** Words that complete a condition: "카카오페이 머니 결제 시". */
-export const CONDITION_SUFFIX = buildAlternation(`
+const CONDITION_SUFFIX = buildAlternation(`
   머니 결제 할인 적용 혜택 회원 전용 한정 쿠폰 링크 이체 가능 특가 이벤트 기준 시 가 만 자
 `);
+
+export const CONDITION_SUFFIXES = `(?: ?${CONDITION_SUFFIX}){0,3}`;

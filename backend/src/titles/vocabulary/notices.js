@@ -5,7 +5,7 @@ export const SALES_WORD = buildAlternation(`
   특가 초특가 핫딜 타임딜 체험딜 타임_세일 넾다세일 빡세일 역대가 역대급 역대_최저가 최저가 할인가
   할인 할인중 세일 행사 추가_할인 끌올 인기글 재입고 리스탁 취소분 선착순 한정_수량 기간_한정
   예약_판매 예약_구매 사전_예약 예판 무료_반품 오늘만 단_하루 앱_전용 관부가세_포함 강추
-  deal 임박_할인 공동_구매 스타_배송 로켓_배송 국내_배송 전국_무료_배송
+  deal 품절_임박 마감_임박 임박_할인 공동_구매 스타_배송 로켓_배송 국내_배송 전국_무료_배송
 `);
 
 /** Words that show the text of a bracket to be about the deal and not about the product. */
@@ -27,6 +27,9 @@ export const ENDED_MARKER = buildAlternation(`
   종료 종료됨 판매_종료 딜_종료 핫딜_종료 행사_종료 할인_종료 이벤트_종료
   품절 품절됨 일시_품절 매진 완판 마감 마감됨 펑 끝 sold_out
 `);
+
+/** Words after an ended marker that show the deal to be still on: "품절 임박". */
+export const NOT_ENDED_SUFFIX = buildAlternation('임박 직전 예정 주의 대란 풀림 풀렸 해제 전에');
 
 export const USED_MARKER = buildAlternation(`
   중고 인증_중고 중고폰 중고_도서 중고품 리퍼 리퍼브 리퍼비시 리퍼비쉬 리퍼폰 리퍼_상품 리퍼_제품

@@ -16,10 +16,12 @@ export const COUPON = buildAlternation(`
 export const ROUNDUP = buildAlternation(`
   모음 모음전 기획전 할인전 특가전 혜택전 균일가전 브랜드전 특집 전단 전상품 전품목 라인업 장보기
   패밀리_세일 시즌_오프 클리어런스 브랜드_데이 브랜드_위크 페스타 블랙_프라이데이 빅스마일데이
-  살만한 곡괭이 여러_가지 등등 원딜
+  살만한 곡괭이 여러_가지 등등 원딜 외_다수 외_다양
 `);
 
 /** Words that announce a sale or other news when a title states no price. */
 export const ANNOUNCEMENT = buildAlternation(`
   세일 sale 할인 행사 이벤트 프로모션 경품 감사제 공지 안내 예고 라방 라이브_방송 쇼핑_라이브
 `);
+
+export const MOBILE_PLAN = buildAlternation('알뜰폰 요금제 kt망 lg망 u+망 유플망 통문무');

@@ -19,12 +19,13 @@ export const SHIPPING_FEE = buildAlternation('배송비 배송료 택배비 유�
 
 /** Memberships that make shipping free. */
 export const SHIPPING_MEMBERSHIP = buildAlternation(`
-  네멤 네맴 네메 네플멤 멤버십 멤버쉽 맴버십 맴버쉽 멤버 와우 유클 스클 티멤 우주패스 클럽 회원
+  네멤 네맴 네메 네플멤 멤버십 멤버쉽 맴버십 맴버쉽 멤버 와우 유클 스클 티멤 우주패스 회원
+  유니버스_클럽 스마일_클럽 쓱클럽
 `);
 
 /** Other conditions under which shipping is free. */
 export const SHIPPING_CONDITION = buildAlternation(`
-  조건부 조건 부분 일부 선착순 쿠폰 첫_구매 기준 이상 구매_시 주문_시 컬리
+  조건부 조건 부분 일부 선착순 쿠폰 첫_구매 기준 이상 구매_시 주문_시 kg부터 개부터 컬리
 `);
 
 /** Delivery services that are free only for members or above a minimum order. */
