@@ -1,14 +1,13 @@
-import { createStackNavigator } from '@react-navigation/stack';
 import { renderAsync } from '@testing-library/react-native';
 import { linking } from '../src/navigation/linking';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { AppProviders } from '../src/providers/AppProviders';
 import { prepareApp } from '../src/services/prepareApp';
 import { createFakeServices } from './fakeServices';
+import { TestStack } from './TestStack';
 
 const ROUTE_NAMES = [...Object.keys(linking.config.screens), 'Browser'];
 
-const Stack = createStackNavigator();
 const EmptyScreen = () => null;
 
 /** Renders `Component` as a screen inside the app's providers. Every other route is empty. */
@@ -17,12 +16,12 @@ export async function renderScreen(Component, { params, services: overrides } = 
   await prepareApp(services);
   await renderAsync(
     <AppProviders services={services}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
-        <Stack.Screen name="Subject" component={Component} initialParams={params} />
+      <TestStack.Navigator>
+        <TestStack.Screen name="Subject" component={Component} initialParams={params} />
         {ROUTE_NAMES.map((name) => (
-          <Stack.Screen key={name} name={name} component={EmptyScreen} />
+          <TestStack.Screen key={name} name={name} component={EmptyScreen} />
         ))}
-      </Stack.Navigator>
+      </TestStack.Navigator>
     </AppProviders>,
   );
   return { services };

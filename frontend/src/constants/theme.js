@@ -117,31 +117,20 @@ const darkShadows = {
   footer: '0 -4px 18px rgba(0, 0, 0, 0.6)',
 };
 
-/** Five shades of one hue per category, lightest first. */
-const categoryPalettes = {
-  digital: {
-    tint: '#E2E5FC',
-    light: '#B4BCF8',
-    main: '#7280EE',
-    deep: '#3F49B0',
-    shade: '#22254A',
-  },
-  food: { tint: '#FDEBCF', light: '#FBC77F', main: '#F58F3B', deep: '#BC5716', shade: '#432C13' },
-  fashion: {
-    tint: '#D6EDFB',
-    light: '#A3D6F6',
-    main: '#45A6E6',
-    deep: '#1C6CA6',
-    shade: '#153246',
-  },
-  home: { tint: '#D9F1E1', light: '#A0DDB8', main: '#4DB880', deep: '#247A52', shade: '#173526' },
-  beauty: { tint: '#FCE0EA', light: '#F9B4CD', main: '#EF709D', deep: '#B23563', shade: '#451E2D' },
-  travel: { tint: '#D3F1F1', light: '#95DEDF', main: '#2FB3BB', deep: '#13747F', shade: '#123538' },
-  game: { tint: '#ECE0FC', light: '#CFB5F8', main: '#9C6EEB', deep: '#6238B0', shade: '#302049' },
-  etc: { tint: '#F1E8DC', light: '#E6CBA4', main: '#CFA068', deep: '#8D6134', shade: '#362C20' },
+/** The hues of the drawn product tiles, each in five shades from light to dark. */
+const tilePalettes = {
+  indigo: { tint: '#E2E5FC', light: '#B4BCF8', main: '#7280EE', deep: '#3F49B0', shade: '#22254A' },
+  orange: { tint: '#FDEBCF', light: '#FBC77F', main: '#F58F3B', deep: '#BC5716', shade: '#432C13' },
+  blue: { tint: '#D6EDFB', light: '#A3D6F6', main: '#45A6E6', deep: '#1C6CA6', shade: '#153246' },
+  green: { tint: '#D9F1E1', light: '#A0DDB8', main: '#4DB880', deep: '#247A52', shade: '#173526' },
+  pink: { tint: '#FCE0EA', light: '#F9B4CD', main: '#EF709D', deep: '#B23563', shade: '#451E2D' },
+  teal: { tint: '#D3F1F1', light: '#95DEDF', main: '#2FB3BB', deep: '#13747F', shade: '#123538' },
+  purple: { tint: '#ECE0FC', light: '#CFB5F8', main: '#9C6EEB', deep: '#6238B0', shade: '#302049' },
+  red: { tint: '#FDE0DC', light: '#F9B3AA', main: '#EE6A5E', deep: '#B0342D', shade: '#48201D' },
+  brown: { tint: '#F1E8DC', light: '#E6CBA4', main: '#CFA068', deep: '#8D6134', shade: '#362C20' },
 };
 
-const tokens = { spacing, radii, sizes, fonts, typography, categoryPalettes };
+const tokens = { spacing, radii, sizes, fonts, typography, tilePalettes };
 
 export const themes = {
   light: { ...tokens, isDark: false, colors: lightColors, shadows: lightShadows },

@@ -1,14 +1,16 @@
-import Svg, { Ellipse, G } from 'react-native-svg';
+import Svg, { Ellipse, G, Rect } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
-import { CATEGORY_DRAWINGS } from './categoryDrawings';
+import { selectTile } from './tiles';
 
-export function CategoryTile({ category, size }) {
-  const { categoryPalettes, colors } = useTheme();
-  const palette = categoryPalettes[category];
-  const Drawing = CATEGORY_DRAWINGS[category];
+/** Every drawing fits a 96 by 96 view box, stands on y = 76 and takes its colors as props. */
+export function CategoryTile({ category, name, size }) {
+  const { tilePalettes, colors, isDark } = useTheme();
+  const { Drawing, hue } = selectTile(category, name);
+  const palette = tilePalettes[hue];
 
   return (
-    <Svg testID={`category-tile-${category}`} width={size} height={size} viewBox="0 0 96 96">
+    <Svg testID="category-tile" width={size} height={size} viewBox="0 0 96 96">
+      <Rect width={96} height={96} fill={isDark ? palette.shade : palette.tint} />
       <Ellipse cx={48} cy={77} rx={26} ry={3.5} fill={palette.deep} opacity={0.18} />
       <G fill="none" strokeWidth={3} strokeLinecap="round" strokeLinejoin="round">
         <Drawing {...palette} white={colors.onPrimary} />

@@ -1,27 +1,18 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../hooks/useTheme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { CategoryTile } from './CategoryTile';
 
 const FADE_DURATION_MS = 150;
 
-/** A square product picture. Shows the tile of `category` when `uri` is missing or fails to load. */
-export function Picture({ uri, category, size = 84 }) {
-  const { categoryPalettes, radii, isDark } = useTheme();
+/** A square product picture. When `uri` is missing or fails, draws a tile for `category` and `name`. */
+export function Picture({ uri, category, name, size = 84 }) {
+  const styles = useStyles();
   const [failedUri, setFailedUri] = useState(null);
-  const knownCategory = category in categoryPalettes ? category : 'etc';
-  const palette = categoryPalettes[knownCategory];
-  const frameStyle = {
-    width: size,
-    height: size,
-    overflow: 'hidden',
-    borderRadius: radii.md,
-    backgroundColor: isDark ? palette.shade : palette.tint,
-  };
 
   return (
-    <View aria-hidden style={frameStyle}>
+    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       {uri && uri !== failedUri ? (
         <Image
           testID="picture-image"
@@ -32,8 +23,12 @@ export function Picture({ uri, category, size = 84 }) {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <CategoryTile category={knownCategory} size={size} />
+        <CategoryTile category={category} name={name} size={size} />
       )}
     </View>
   );
 }
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  frame: { overflow: 'hidden', borderRadius: radii.md, backgroundColor: colors.mutedTint },
+}));

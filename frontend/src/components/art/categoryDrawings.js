@@ -1,8 +1,6 @@
 import { Circle, Path, Rect } from 'react-native-svg';
 
-// Each drawing fits a 96 by 96 view box, stands on y = 76 and takes its category's palette.
-
-function Devices({ light, main, deep, white }) {
+export function Devices({ light, main, deep, white }) {
   return (
     <>
       <Rect x={19} y={26} width={52} height={42} rx={5} fill={deep} />
@@ -17,7 +15,7 @@ function Devices({ light, main, deep, white }) {
   );
 }
 
-function RiceBowl({ light, main, deep, white }) {
+export function RiceBowl({ light, main, deep, white }) {
   return (
     <>
       <Path d="M56 42l19-22M61 44l21-17" stroke={deep} />
@@ -35,7 +33,7 @@ function RiceBowl({ light, main, deep, white }) {
   );
 }
 
-function Shirt({ light, main, deep, white }) {
+export function Shirt({ light, main, deep, white }) {
   return (
     <>
       <Path d="M32 25L15 38l8 13 10-5zM64 25l17 13-8 13-10-5z" fill={deep} stroke={deep} />
@@ -47,7 +45,7 @@ function Shirt({ light, main, deep, white }) {
   );
 }
 
-function Armchair({ light, main, deep, white }) {
+export function Armchair({ light, main, deep, white }) {
   return (
     <>
       <Path d="M74 36v39M68 75h12" stroke={deep} />
@@ -64,7 +62,7 @@ function Armchair({ light, main, deep, white }) {
   );
 }
 
-function Cosmetics({ light, main, deep, white }) {
+export function Cosmetics({ light, main, deep, white }) {
   return (
     <>
       <Path d="M38 30v-9M43 21H30l-3 3" stroke={deep} strokeWidth={4} />
@@ -80,7 +78,7 @@ function Cosmetics({ light, main, deep, white }) {
   );
 }
 
-function Suitcase({ light, main, deep, white }) {
+export function Suitcase({ light, main, deep, white }) {
   return (
     <>
       <Path d="M34 32V19h14v13" stroke={deep} />
@@ -96,7 +94,7 @@ function Suitcase({ light, main, deep, white }) {
   );
 }
 
-function Gamepad({ light, main, deep, white }) {
+export function Gamepad({ light, main, deep, white }) {
   const body =
     'h32c9 0 13 7 15 17l2 10c1 9-10 13-15 6l-5-7H35l-5 7c-5 7-16 3-15-6l2-10c2-10 6-17 15-17z';
   return (
@@ -112,7 +110,7 @@ function Gamepad({ light, main, deep, white }) {
   );
 }
 
-function GiftBox({ light, main, deep, white }) {
+export function GiftBox({ light, main, deep, white }) {
   return (
     <>
       <Path
@@ -127,14 +125,3 @@ function GiftBox({ light, main, deep, white }) {
     </>
   );
 }
-
-export const CATEGORY_DRAWINGS = {
-  digital: Devices,
-  food: RiceBowl,
-  fashion: Shirt,
-  home: Armchair,
-  beauty: Cosmetics,
-  travel: Suitcase,
-  game: Gamepad,
-  etc: GiftBox,
-};

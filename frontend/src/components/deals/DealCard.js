@@ -31,14 +31,14 @@ function MallAndBadges({ deal, isEnded }) {
 
 function PriceLine({ texts, isEnded }) {
   const styles = useStyles();
-  const { price, hasExactPrice, details } = texts;
+  const { price, hasAmount, details } = texts;
 
   return (
     <View style={styles.priceLine}>
       <AppText
-        variant={hasExactPrice ? 'price' : 'bodyStrong'}
-        color={isEnded || !hasExactPrice ? 'muted' : 'text'}
-        style={isEnded && hasExactPrice && styles.endedPrice}
+        variant={hasAmount ? 'price' : 'bodyStrong'}
+        color={isEnded || !hasAmount ? 'muted' : 'text'}
+        style={isEnded && hasAmount && styles.endedPrice}
       >
         {price}
       </AppText>
@@ -87,7 +87,12 @@ export const DealCard = memo(function DealCard({ deal, onPress }) {
       }
     >
       <View style={isEnded && styles.endedPicture}>
-        <Picture uri={deal.imageUrl} category={deal.category} size={isNarrow ? 68 : 84} />
+        <Picture
+          uri={deal.imageUrl}
+          category={deal.category}
+          name={deal.name}
+          size={isNarrow ? 68 : 84}
+        />
       </View>
       <View style={styles.summary}>
         <MallAndBadges deal={deal} isEnded={isEnded} />

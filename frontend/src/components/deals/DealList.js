@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { feedStrings } from '../../constants/strings/feed';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -9,6 +9,8 @@ import { PagedList } from '../lists/PagedList';
 import { Skeleton, SkeletonCard } from '../states/Skeleton';
 import { DealCard } from './DealCard';
 import { NewDealsPill } from './NewDealsPill';
+
+const LIST_TOP = { offset: 0, animated: false };
 
 const SKELETON = (
   <Skeleton count={5}>
@@ -29,16 +31,19 @@ export function DealList({ feed, ...listProps }) {
     [openDeal],
   );
 
+  const filterHash = hashKey([feed.filters]);
+  useEffect(() => {
+    listRef.current.scrollToOffset(LIST_TOP);
+  }, [filterHash]);
+
   function showNewDeals() {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
+    listRef.current.scrollToOffset(LIST_TOP);
     feed.refresh();
   }
 
   return (
     <View style={styles.container}>
       <PagedList
-        // Other filters make another list, which starts at the top.
-        key={hashKey([feed.filters])}
         ref={listRef}
         testID="deal-list"
         query={feed.query}

@@ -23,7 +23,7 @@ export function describeDeal(deal, age) {
 
   return {
     price,
-    hasExactPrice: exactPrice !== null,
+    hasAmount: exactPrice !== null || /\d/.test(price),
     details: joinWithDots(details),
     origin: joinWithDots(origin),
     accessibilityLabel: joinWithCommas([

@@ -19,7 +19,14 @@ export function StackHeader({ title, actions, isModal }) {
         color="onBand"
         onPress={() => navigation.goBack()}
       />
-      <AppText role="heading" variant="title" color="onBand" numberOfLines={1} style={styles.title}>
+      <AppText
+        role="heading"
+        aria-level={1}
+        variant="title"
+        color="onBand"
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.actions}>{actions}</View>

@@ -9,7 +9,7 @@ export function TabHeader({ title, subtitle, actions }) {
   return (
     <Band style={styles.header}>
       <View style={styles.titles}>
-        <AppText role="heading" variant="display" color="onBand">
+        <AppText role="heading" aria-level={1} variant="display" color="onBand">
           {title}
         </AppText>
         {subtitle ? (

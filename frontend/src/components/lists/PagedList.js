@@ -56,10 +56,10 @@ export function PagedList({
       renderItem={renderRow}
       ListHeaderComponent={
         <>
+          {header ? <View style={styles.header}>{header}</View> : null}
           {rows.length > 0 && (
             <StaleDataBanner query={query} onRetry={onRefresh} style={styles.header} />
           )}
-          {header ? <View style={styles.header}>{header}</View> : null}
         </>
       }
       ListEmptyComponent={

@@ -30,7 +30,7 @@ export function FeedHeader({ search, sources }) {
   return (
     <Band style={styles.header}>
       <View style={styles.titleLine}>
-        <AppText role="heading" variant="display" color="onBand">
+        <AppText role="heading" aria-level={1} variant="display" color="onBand">
           {commonStrings.appName}
         </AppText>
         <AppText variant="caption" color="onBandMuted" numberOfLines={2} style={styles.status}>

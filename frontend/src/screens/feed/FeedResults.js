@@ -5,36 +5,40 @@ import { feedStrings } from '../../constants/strings/feed';
 import { useFeed } from '../../hooks/useFeed';
 import { useFeedFilterStore } from '../../stores/feedFilterStore';
 import { EmptyFeed } from './EmptyFeed';
+import { FilterOptions } from './FilterOptions';
 import { SearchSummary } from './SearchSummary';
+
+function DelayBanner({ sources }) {
+  const names = sources.filter((source) => source.isDelayed).map((source) => source.name);
+  if (names.length === 0) return null;
+
+  return (
+    <Banner
+      icon="time-outline"
+      title={feedStrings.delayTitle}
+      message={feedStrings.delayMessage(names)}
+    />
+  );
+}
 
 export function FeedResults({ query, sources, onClearQuery }) {
   const filters = useFeedFilterStore();
   const feed = useFeed({ ...filters, query });
-  const delayedNames = sources.filter((source) => source.isDelayed).map((source) => source.name);
-  const hasDelay = delayedNames.length > 0;
-  const hasQuery = query !== '';
-
-  const header = (hasDelay || hasQuery) && (
-    <>
-      {hasDelay && (
-        <Banner
-          icon="time-outline"
-          title={feedStrings.delayTitle}
-          message={feedStrings.delayMessage(delayedNames)}
-        />
-      )}
-      {hasQuery && <SearchSummary query={query} />}
-    </>
-  );
 
   return (
     <DealList
       feed={feed}
-      header={header}
+      header={
+        <>
+          <FilterOptions filters={filters} />
+          <DelayBanner sources={sources} />
+          {query !== '' && <SearchSummary key={query} query={query} />}
+        </>
+      }
       empty={
         <EmptyFeed
           filters={filters}
-          hasQuery={hasQuery}
+          hasQuery={query !== ''}
           onClearQuery={onClearQuery}
           onRefresh={feed.refresh}
         />

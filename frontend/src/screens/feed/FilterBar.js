@@ -9,7 +9,6 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { setFeedFilters, useFeedFilterStore } from '../../stores/feedFilterStore';
 import { joinWithCommas } from '../../utils/joinText';
 import { ChipRow } from './ChipRow';
-import { FilterOptions } from './FilterOptions';
 import { MallSheet } from './MallSheet';
 
 export function FilterBar() {
@@ -40,7 +39,6 @@ export function FilterBar() {
           ))}
         </View>
       </ChipRow>
-      <FilterOptions filters={filters} />
       <MallSheet isOpen={isMallSheetOpen} onClose={() => setIsMallSheetOpen(false)} />
     </ContentColumn>
   );

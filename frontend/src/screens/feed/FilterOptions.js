@@ -64,7 +64,8 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.md,
-    marginTop: -spacing.xs,
+    // The touch targets already leave the gap that the list adds below its header.
+    marginBottom: -spacing.md,
     paddingHorizontal: 2,
   },
   option: { flexDirection: 'row', alignItems: 'center', gap: 3, minHeight: sizes.touchTarget },

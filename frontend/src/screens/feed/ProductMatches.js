@@ -43,7 +43,14 @@ export function ProductMatches({ products }) {
         <ListRow
           key={product.id}
           testID="product-match"
-          leading={<Picture uri={product.imageUrl} category={product.category} size={44} />}
+          leading={
+            <Picture
+              uri={product.imageUrl}
+              category={product.category}
+              name={product.name}
+              size={44}
+            />
+          }
           title={product.name}
           subtitle={describePrices(product)}
           onPress={() => navigation.navigate('ProductPrice', { id: product.id })}

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { debounce } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -8,17 +8,25 @@ import { containsLink, dropIncompleteSyllable, toSearchQuery } from '../../utils
 
 const DEBOUNCE_MS = 400;
 
+function rememberQuery(query) {
+  if (query && !containsLink(query)) addRecentSearch(query);
+}
+
 /**
  * The state of the feed's search. `text` is the input's content, and is never rewritten during
  * typing, which would break Hangul composition. `query` follows it after a pause, or on submit.
  */
 export function useSearch() {
+  const navigation = useNavigation();
   const [isActive, setIsActive] = useState(false);
   const [text, setText] = useState('');
   const [query, setQuery] = useState('');
 
   const setQueryDebounced = useMemo(() => debounce(setQuery, DEBOUNCE_MS), []);
   useEffect(() => setQueryDebounced.cancel, [setQueryDebounced]);
+
+  // Opening a result shows that the search was useful, even if it was never submitted.
+  useEffect(() => navigation.addListener('blur', () => rememberQuery(query)), [navigation, query]);
 
   function changeText(nextText) {
     setText(nextText);
@@ -32,8 +40,7 @@ export function useSearch() {
   }
 
   function submit(submittedText) {
-    const submittedQuery = toSearchQuery(submittedText);
-    if (submittedQuery && !containsLink(submittedQuery)) addRecentSearch(submittedQuery);
+    rememberQuery(toSearchQuery(submittedText));
     applyText(submittedText);
     Keyboard.dismiss();
   }
