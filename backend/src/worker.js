@@ -1,5 +1,4 @@
 import closeWithGrace from 'close-with-grace';
-import { enqueueSourcePolls } from './collector/boards/jobs.js';
 import { jobs } from './collector/jobs.js';
 import { workerConfigSchema } from './config.js';
 import { createContext } from './context.js';
@@ -23,7 +22,6 @@ await runMain(async () => {
   const { db, logger } = context;
   await assertMigrated(context);
 
-  await enqueueSourcePolls(context);
   const runner = await startJobRunner(context, jobs);
   const shutdown = closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err }) => {
     if (err) logger.fatal({ err }, 'worker crashed');

@@ -4,7 +4,7 @@ import { Logger } from 'graphile-worker';
  * @typedef {object} Job
  * @property {string} name Task identifier in the queue, in snake_case.
  * @property {keyof typeof POOL_CONCURRENCY} pool
- * @property {string} [cron] Five-field schedule in UTC.
+ * @property {string} [cron] Five-field schedule in UTC. Such a job also runs when a worker starts.
  * @property {number} [maxAttempts]
  * @property {(context: object, payload: object, helpers: object) => Promise<void>} run
  *   Must be safe to repeat. `helpers` are Graphile Worker's (`job.attempts`, `abortSignal`).
@@ -25,11 +25,16 @@ export const DEFAULT_MAX_ATTEMPTS = 10;
 
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
 
-export function createQueueOptions({ config, logger }) {
+export function createQueueLogger({ logger }) {
+  return new Logger((scope) => (level, message) => logger[LOG_LEVELS[level]](scope, message));
+}
+
+/** Options for a Graphile Worker call that opens and closes its own connections. */
+export function createQueueOptions(context) {
   return {
-    connectionString: config.DATABASE_URL,
+    connectionString: context.config.DATABASE_URL,
+    logger: createQueueLogger(context),
     noHandleSignals: true,
-    logger: new Logger((scope) => (level, message) => logger[LOG_LEVELS[level]](scope, message)),
   };
 }
 
