@@ -54,7 +54,7 @@ function findPopularRows({ db, clock }, { cursor, limit, ...filters }, snapshot)
  * number at its first page, so deals that arrive meanwhile neither repeat nor displace a card.
  */
 export async function findFeedPage(context, query) {
-  const snapshot = query.cursor?.snapshot ?? (await getLatestSequence(context));
+  const snapshot = query.cursor?.snapshot ?? query.snapshot ?? (await getLatestSequence(context));
   const findRows = query.sort === 'popular' ? findPopularRows : findNewestRows;
   const rows = await findRows(context, query, snapshot);
   const page = buildPage(rows, query.limit, ({ sequence, postedAt, popularity }) => ({

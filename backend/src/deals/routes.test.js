@@ -96,6 +96,13 @@ describe('feed paging', () => {
     assert.deepEqual([first.items.length, second.items.length, second.nextCursor], [30, 1, null]);
   });
 
+  it('reloads a listing at its snapshot without the deals that arrived since', async () => {
+    const deal = await createDeal(context);
+    const { snapshot } = await getFeed();
+    await createDeal(context);
+    assert.deepEqual(await getFeedIds({ snapshot }), [deal.id]);
+  });
+
   it('neither repeats nor skips a deal while others arrive', async () => {
     const deals = await createManyDeals(4);
     const first = await getFeed({ limit: 2 });

@@ -11,6 +11,7 @@ const MAX_NAME_LENGTH = 100;
 
 const nameSchema = z.string().trim().normalize('NFC').max(MAX_NAME_LENGTH);
 const sequenceSchema = z.int32().min(0);
+const snapshotSchema = z.coerce.number().pipe(sequenceSchema);
 
 const mallsSchema = z.preprocess(
   (value) => [value].flat(),
@@ -44,9 +45,10 @@ export const feedQuerySchema = z.object({
   sort: z.enum(['newest', 'popular']).default('newest'),
   limit: createLimitSchema(FEED_PAGE_SIZE),
   cursor: createCursorSchema(cursorContentSchema),
+  snapshot: snapshotSchema.optional(),
 });
 
 export const newCountQuerySchema = z.object({
   ...filterShape,
-  snapshot: z.coerce.number().pipe(sequenceSchema),
+  snapshot: snapshotSchema,
 });
