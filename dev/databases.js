@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { OperatorError } from '../backend/src/core/errors.js';
 
 /** Returns `DATABASE_URL`, or by default the local development database. */
 export function getDevDatabaseUrl() {
@@ -18,7 +19,12 @@ function replaceDatabaseName(databaseUrl, name) {
 
 async function queryServer(databaseUrl, sql, values) {
   const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
-  await client.connect();
+  await client.connect().catch((error) => {
+    throw new OperatorError(
+      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host}: ${error.message || error.code}\n` +
+        'Start PostgreSQL, or set DATABASE_URL to postgres://user:password@host:port/database.',
+    );
+  });
   try {
     return await client.query(sql, values);
   } finally {

@@ -1,0 +1,18 @@
+export const BEAUTY_ITEMS = [
+  { name: '에스트라 아토베리어365 크림 80ml 2개', listPrice: 49900, icon: 'lotion-bottle' },
+  { name: '라운드랩 자작나무 수분 선크림 50ml 2개', listPrice: 29900, icon: 'sun' },
+  { name: '토리든 다이브인 세럼 50ml 2개', listPrice: 28900, icon: 'droplet' },
+  { name: '일리윤 세라마이드 아토 로션 600ml 2개', listPrice: 34900, icon: 'lotion-bottle' },
+  { name: '세타필 모이스춰라이징 크림 550g', listPrice: 22900, icon: 'jar' },
+  { name: '메디힐 티트리 마스크팩 30매', listPrice: 24900, icon: 'herb' },
+  { name: '마녀공장 퓨어 클렌징 오일 200ml 2개', listPrice: 32900, icon: 'olive' },
+  { name: '센카 퍼펙트휩 클렌징폼 120g 4개', listPrice: 19900, icon: 'soap' },
+  { name: '헤드앤숄더 쿨멘솔 샴푸 850ml 3개', listPrice: 32900, icon: 'shower' },
+  { name: '미쟝센 퍼펙트 세럼 오리지널 80ml 3개', listPrice: 23900, icon: 'hair-pick' },
+  { name: '도브 뷰티 너리싱 바디워시 1L 2개', listPrice: 18900, icon: 'bubbles' },
+  { name: '질레트 프로글라이드 면도날 12개', listPrice: 49900, icon: 'razor' },
+  { name: '오랄비 iO3 전동칫솔', listPrice: 89000, icon: 'toothbrush' },
+  { name: '센소다인 멀티케어 치약 100g 6개', listPrice: 24900, icon: 'tooth' },
+  { name: '롬앤 쥬시 래스팅 틴트 피그피그', listPrice: 11900, icon: 'lipstick' },
+  { name: '조말론 우드세이지 앤 씨솔트 향수 100ml', listPrice: 219000, icon: 'tulip' },
+];

@@ -1,0 +1,16 @@
+export const ETC_ITEMS = [
+  { name: '컬쳐랜드 문화상품권 5만원권', listPrice: 49500, icon: 'ticket' },
+  { name: '구글 기프트코드 10만원권', listPrice: 100000, icon: 'wrapped-gift' },
+  { name: '배달의민족 상품권 3만원권', listPrice: 30000, icon: 'motor-scooter' },
+  { name: 'CGV 영화 관람권 2매', listPrice: 28000, icon: 'popcorn' },
+  { name: '메가박스 영화 예매권', listPrice: 14000, icon: 'clapper-board' },
+  { name: '밀리의서재 12개월 구독권', listPrice: 99000, icon: 'books' },
+  { name: '레고 아이콘 꽃다발 10280', listPrice: 69900, icon: 'bouquet' },
+  { name: '반다이 RG 뉴건담 프라모델', listPrice: 54000, icon: 'robot' },
+  { name: '코리아보드게임즈 스플렌더 보드게임', listPrice: 39000, icon: 'gem-stone' },
+  { name: '로얄캐닌 인도어 고양이 사료 4kg', listPrice: 52900, icon: 'cat' },
+  { name: '타이틀리스트 Pro V1 골프공 12개', listPrice: 69000, icon: 'trophy' },
+  { name: '헬리녹스 체어원 캠핑 의자', listPrice: 119000, icon: 'camping' },
+  { name: '요넥스 나노플레어 700 배드민턴 라켓', listPrice: 219000, icon: 'badminton' },
+  { name: '불스원샷 연료첨가제 500ml 2개', listPrice: 25900, icon: 'fuel-pump' },
+];

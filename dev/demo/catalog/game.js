@@ -1,0 +1,18 @@
+export const GAME_ITEMS = [
+  { name: '닌텐도 스위치2 본체', listPrice: 648000, icon: 'video-game' },
+  { name: '닌텐도 스위치2 프로 컨트롤러', listPrice: 109000, icon: 'video-game' },
+  { name: '플레이스테이션5 슬림 디스크 에디션', listPrice: 728000, icon: 'joystick' },
+  { name: 'PS5 듀얼센스 무선 컨트롤러', listPrice: 88000, icon: 'video-game' },
+  { name: '엑스박스 무선 컨트롤러 4세대', listPrice: 69800, icon: 'video-game' },
+  { name: '메타 퀘스트3 512GB', listPrice: 690000, icon: 'goggles' },
+  { name: '스팀덱 OLED 512GB', listPrice: 839000, icon: 'joystick' },
+  { name: '젤다의 전설 티어스 오브 더 킹덤', listPrice: 74800, icon: 'crossed-swords' },
+  { name: '마리오 카트 월드', listPrice: 98000, icon: 'racing-car' },
+  { name: '모여봐요 동물의 숲', listPrice: 64800, icon: 'desert-island' },
+  { name: '엘든 링', listPrice: 64800, icon: 'ring' },
+  { name: '발더스 게이트 3', listPrice: 66000, icon: 'game-die' },
+  { name: '사이버펑크 2077 얼티밋 에디션', listPrice: 88000, icon: 'night-with-stars' },
+  { name: '몬스터 헌터 와일즈', listPrice: 84800, icon: 'dragon' },
+  { name: '데이브 더 다이버', listPrice: 24000, icon: 'diving-mask' },
+  { name: '스타듀 밸리', listPrice: 16000, icon: 'seedling' },
+];

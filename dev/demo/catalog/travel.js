@@ -1,0 +1,17 @@
+export const TRAVEL_ITEMS = [
+  { name: '롯데월드 어드벤처 종합이용권', listPrice: 49000, icon: 'ferris-wheel' },
+  { name: '에버랜드 종일 이용권', listPrice: 46000, icon: 'roller-coaster' },
+  { name: '서울랜드 파크 이용권', listPrice: 32000, icon: 'carousel-horse' },
+  { name: '캐리비안베이 종일 입장권', listPrice: 42000, icon: 'water-wave' },
+  { name: '코엑스 아쿠아리움 입장권', listPrice: 29000, icon: 'tropical-fish' },
+  { name: '비발디파크 스키 리프트권 7시간', listPrice: 69000, icon: 'skis' },
+  { name: '아쿠아필드 하남 찜질스파 이용권', listPrice: 23000, icon: 'hot-springs' },
+  { name: '여수 해상케이블카 왕복 탑승권', listPrice: 16000, icon: 'aerial-tramway' },
+  { name: '오사카 유니버설 스튜디오 입장권', listPrice: 86000, icon: 'admission-tickets' },
+  { name: '도쿄 디즈니랜드 입장권', listPrice: 82000, icon: 'castle' },
+  { name: '간사이공항 하루카 특급열차 편도 티켓', listPrice: 19000, icon: 'bullet-train' },
+  { name: '일본 이심 eSIM 5일 무제한', listPrice: 17900, icon: 'map-of-japan' },
+  { name: '베트남 이심 eSIM 7일 무제한', listPrice: 14900, icon: 'palm-tree' },
+  { name: '인천공항 마티나 라운지 이용권', listPrice: 39000, icon: 'airplane-departure' },
+  { name: '쌤소나이트 씨라이트 캐리어 28인치', listPrice: 489000, icon: 'luggage' },
+];
