@@ -2,21 +2,29 @@ import { MAX_WISHES } from '@salgak/common/wishes';
 import { lockUser } from '../accounts/users.js';
 import { ConflictError, NotFoundError } from '../core/errors.js';
 import { getVisibleDeal } from '../deals/getVisibleDeal.js';
+import { findProduct } from '../products/queries.js';
+
+/** A screen that was opened before a merge still sends the id of the merged product. */
+async function resolveTarget(context, target, transaction) {
+  const product = target.productId && (await findProduct(context, target.productId, transaction));
+  return product ? { productId: product.id } : target;
+}
 
 async function getCurrentPrice(context, { dealId, productId }, transaction) {
   if (dealId) return (await getVisibleDeal(context, dealId, transaction)).price;
 
-  const product = await context.db.Product.findByPk(productId, { transaction });
+  const product = await findProduct(context, productId, transaction);
   if (!product) throw new NotFoundError('상품을 찾을 수 없어요.');
   return product.currentLowest;
 }
 
-/** Saves `target`, `{ dealId }` or `{ productId }`. Saving it again keeps the first price. */
-export async function saveWish(context, userId, target) {
+/** Saves `{ dealId }` or `{ productId }`. Saving it again keeps the first price. */
+export async function saveWish(context, userId, requestedTarget) {
   const { db, clock } = context;
 
   await db.runTransaction(async (transaction) => {
     await lockUser(context, userId, transaction);
+    const target = await resolveTarget(context, requestedTarget, transaction);
     if (await db.Wish.findOne({ where: { userId, ...target }, transaction })) return;
 
     const savedPrice = await getCurrentPrice(context, target, transaction);
@@ -33,6 +41,7 @@ export async function saveWish(context, userId, target) {
   });
 }
 
-export async function removeWish({ db }, userId, target) {
-  await db.Wish.destroy({ where: { userId, ...target } });
+export async function removeWish(context, userId, requestedTarget) {
+  const target = await resolveTarget(context, requestedTarget);
+  await context.db.Wish.destroy({ where: { userId, ...target } });
 }
