@@ -9,10 +9,13 @@ export const up = ({ context: sequelize }) =>
       shipping_fee    integer CHECK (shipping_fee >= 0),
       price_exclusion text,
       checked_at      timestamptz NOT NULL,
-      -- Every eligible observation as {Unix time in minutes, price, shipping fee}, so that a
-      -- history is read from one row.
-      observations    integer[][] NOT NULL DEFAULT '{}',
       voided_prices   integer[] NOT NULL DEFAULT '{}',
+
+      -- Every eligible observation, in parallel arrays, so that a history is read from one row.
+      observed_unix_minutes  integer[] NOT NULL DEFAULT '{}',
+      observed_prices        integer[] NOT NULL DEFAULT '{}',
+      observed_shipping_fees integer[] NOT NULL DEFAULT '{}',
+
       PRIMARY KEY (product_id, item_key)
     );
 
@@ -45,7 +48,7 @@ export const up = ({ context: sequelize }) =>
     CREATE TABLE price_refreshes (
       product_id      uuid PRIMARY KEY REFERENCES products ON DELETE CASCADE,
       point_count     integer NOT NULL,
-      points_checksum text NOT NULL,
+      points_checksum integer NOT NULL,
       next_refresh_at timestamptz
     );
     CREATE INDEX price_refreshes_due ON price_refreshes (next_refresh_at)

@@ -26,21 +26,19 @@ export function buildDeal({ ago, ...fields }) {
 
 /** Builds an offer from `checks`, each `{ price, ago, shippingFee }`, oldest first. */
 export function buildOffer(checks, { mallName = '11번가', ...fields } = {}) {
-  const observations = checks.map(({ ago, price, shippingFee = 0 }) => [
-    millisecondsToMinutes(getTimeAgo(ago).getTime()),
-    price,
-    shippingFee,
-  ]);
-  const [, price, shippingFee] = observations.at(-1);
-  const checkedAt = getTimeAgo(checks.at(-1).ago);
+  const { ago, price, shippingFee = 0 } = checks.at(-1);
   return {
     mallName,
     price,
     shippingFee,
-    checkedAt,
-    observations,
+    checkedAt: getTimeAgo(ago),
     priceExclusion: null,
     voidedPrices: [],
+    observedUnixMinutes: checks.map((check) =>
+      millisecondsToMinutes(getTimeAgo(check.ago).getTime()),
+    ),
+    observedPrices: checks.map((check) => check.price),
+    observedShippingFees: checks.map((check) => check.shippingFee ?? 0),
     ...fields,
   };
 }

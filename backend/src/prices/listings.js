@@ -3,7 +3,7 @@ import { toDayNumber } from './dayNumbers.js';
 import { getPriceExclusion } from './exclusions.js';
 import { UNKNOWN_MALL_NAME } from './samples.js';
 
-const OFFER_FRESHNESS_MS = 48 * millisecondsInHour;
+export const OFFER_FRESHNESS_MS = 48 * millisecondsInHour;
 const DEAL_FRESHNESS_MS = 24 * millisecondsInHour;
 
 /**

@@ -15,8 +15,10 @@ export function definePriceModels(sequelize) {
     shippingFee: INTEGER,
     priceExclusion: TEXT,
     checkedAt: defineRequired(DATE),
-    observations: defineRequired(ARRAY(INTEGER), []),
     voidedPrices: defineRequired(ARRAY(INTEGER), []),
+    observedUnixMinutes: defineRequired(ARRAY(INTEGER), []),
+    observedPrices: defineRequired(ARRAY(INTEGER), []),
+    observedShippingFees: defineRequired(ARRAY(INTEGER), []),
   });
 
   // `refreshProducts` derives the remaining models from seller offers and deals.
@@ -47,7 +49,7 @@ export function definePriceModels(sequelize) {
   const PriceRefresh = sequelize.define('PriceRefresh', {
     productId: defineKey(UUID),
     pointCount: defineRequired(INTEGER),
-    pointsChecksum: defineRequired(TEXT),
+    pointsChecksum: defineRequired(INTEGER),
     nextRefreshAt: DATE,
   });
 

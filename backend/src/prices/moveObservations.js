@@ -1,4 +1,4 @@
-import { buildOfferMergeSql, OFFER_COLUMNS } from './mergeOffers.js';
+import { buildOfferMergeSql, OFFER_COLUMNS } from './offerSql.js';
 
 /**
  * Moves a product's mall offers, with their observations, to another product. `itemKeys` limits

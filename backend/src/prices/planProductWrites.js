@@ -1,31 +1,12 @@
-import { createHash } from 'node:crypto';
 import { isEqual } from 'es-toolkit';
 import { formatDayNumber } from './dayNumbers.js';
 import { deriveProductState } from './deriveProductState.js';
+import { diffPoints } from './diffPoints.js';
 
 const NO_BADGES = { verdictLevel: null, lowBadge: null, priceExclusion: null };
 
 function hasChanged(storedRow, fields) {
   return !storedRow || Object.keys(fields).some((name) => !isEqual(fields[name], storedRow[name]));
-}
-
-const serializePoints = (points) =>
-  points.map(({ day, mallName, price }) => `${day}\t${mallName}\t${price}\n`).join('');
-
-/**
- * Finds the points to write without reading the stored ones. While their checksum still matches
- * the start of the history, only the rest is new. Otherwise the history is rewritten.
- */
-function diffPoints(points, lastRefresh) {
-  const storedCount = lastRefresh?.pointCount ?? 0;
-  const newPoints = points.slice(storedCount);
-  const hash = createHash('sha1').update(serializePoints(points.slice(0, storedCount)));
-  const isRewrite = hash.copy().digest('base64') !== lastRefresh?.pointsChecksum;
-  return {
-    isRewrite,
-    pointsToWrite: isRewrite ? points : newPoints,
-    pointsChecksum: hash.update(serializePoints(newPoints)).digest('base64'),
-  };
 }
 
 /**

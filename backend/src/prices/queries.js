@@ -1,3 +1,5 @@
+import { ARRAY_COLUMNS } from './offerSql.js';
+
 /** The columns of `deals` that `buildPricing` and the verdict read. */
 export const PRICING_DEAL_COLUMNS = `
   id, product_id, source_id, cross_post_group_id, posted_at, status, mall_name, price,
@@ -17,7 +19,7 @@ export function findOffers({ db }, productIds, transaction) {
   // The driver parses JSON several times faster than an array literal.
   return db.select(
     `SELECT product_id, item_key, mall_name, url, price, shipping_fee, price_exclusion, checked_at,
-       to_json(observations) AS observations, to_json(voided_prices) AS voided_prices
+       ${ARRAY_COLUMNS.map((column) => `to_json(${column}) AS ${column}`).join(', ')}
      FROM seller_offers WHERE product_id = ANY($productIds::uuid[]) ORDER BY product_id, item_key`,
     { productIds },
     transaction,

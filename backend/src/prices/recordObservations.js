@@ -2,13 +2,14 @@ import { millisecondsToMinutes } from 'date-fns';
 import { groupBy, keyBy, sortBy, uniq } from 'es-toolkit';
 import { toDayNumber } from './dayNumbers.js';
 import { getPriceExclusion } from './exclusions.js';
-import { buildOfferMergeSql } from './mergeOffers.js';
+import { buildOfferMergeSql } from './offerSql.js';
 import { UNKNOWN_MALL_NAME } from './samples.js';
 
 const MERGE_OFFERS_SQL = buildOfferMergeSql(`
-  SELECT *, '{}'::integer[] FROM json_to_recordset($offers) AS input(
+  SELECT * FROM json_to_recordset($offers) AS input(
     "productId" uuid, "itemKey" text, "mallName" text, url text, price integer,
-    "shippingFee" integer, "priceExclusion" text, "checkedAt" timestamptz, observations integer[]
+    "shippingFee" integer, "priceExclusion" text, "checkedAt" timestamptz, "voidedPrices" integer[],
+    "observedUnixMinutes" integer[], "observedPrices" integer[], "observedShippingFees" integer[]
   ) ORDER BY "productId", "itemKey"`);
 
 const getOfferKey = ({ productId, itemKey }) => `${productId}/${itemKey}`;
@@ -44,18 +45,21 @@ function inheritShippingFee(state, previous) {
 }
 
 function buildOffer(states, storedState) {
-  const observations = [];
+  const added = [];
   let latest = storedState;
   // Where one check gives two prices, the one that anyone pays becomes the offer's.
   for (const state of sortBy(states, ['checkedAt', isEligible])) {
     const previous = latest;
     latest = inheritShippingFee(state, previous);
-    if (isEligible(latest) && !isRepeat(latest, previous)) {
-      const minute = millisecondsToMinutes(latest.checkedAt.getTime());
-      observations.push([minute, latest.price, latest.shippingFee]);
-    }
+    if (isEligible(latest) && !isRepeat(latest, previous)) added.push(latest);
   }
-  return { ...latest, observations };
+  return {
+    ...latest,
+    voidedPrices: [],
+    observedUnixMinutes: added.map(({ checkedAt }) => millisecondsToMinutes(checkedAt.getTime())),
+    observedPrices: added.map(({ price }) => price),
+    observedShippingFees: added.map(({ shippingFee }) => shippingFee),
+  };
 }
 
 /**

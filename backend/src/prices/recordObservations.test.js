@@ -65,8 +65,8 @@ describe('recordObservations', () => {
     await observePrices(context, product, [{ price: 50_000, shippingFee: null }]);
     clock.advance({ hours: 3 });
     await observePrices(context, product, [{ price: 50_000, shippingFee: null }]);
-    const { observations, checkedAt } = await findOffer(product);
-    assert.deepEqual([observations.length, checkedAt], [1, clock.now()]);
+    const { observedPrices, checkedAt } = await findOffer(product);
+    assert.deepEqual([observedPrices, checkedAt], [[50_000], clock.now()]);
   });
 
   it('keeps a known shipping fee while the price is unchanged', async () => {

@@ -28,13 +28,14 @@ function createDealSample(deal) {
 }
 
 function createOfferSamples(offer) {
-  const { mallName, observations, voidedPrices } = offer;
-  return observations
-    .map(([minute, price, shippingFee]) => {
-      const timeMs = minute * millisecondsInMinute;
+  const { mallName, observedUnixMinutes, observedPrices, observedShippingFees } = offer;
+  return observedPrices
+    .map((price, index) => {
+      const timeMs = observedUnixMinutes[index] * millisecondsInMinute;
+      const shippingFee = observedShippingFees[index];
       return { timeMs, day: toDayNumber(timeMs), mallName, price, shippingFee, deal: null, offer };
     })
-    .filter(({ price }) => !voidedPrices.includes(price));
+    .filter(({ price }) => !offer.voidedPrices.includes(price));
 }
 
 /**

@@ -25,7 +25,7 @@ export async function setMallPriceVoided(
     `UPDATE seller_offers
      SET voided_prices = array_remove(voided_prices, $price::integer) || $addedPrices::integer[]
      WHERE product_id = $productId AND mall_name = $mallName
-       AND (price = $price OR $price = ANY(observations[:][2:2]))
+       AND (price = $price OR $price = ANY(observed_prices))
      RETURNING item_key`,
     { productId, mallName, price, addedPrices: isVoided ? [price] : [] },
     transaction,
