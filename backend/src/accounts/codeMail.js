@@ -3,7 +3,8 @@ import { pick } from 'es-toolkit';
 import { ApiError } from '../core/errors.js';
 
 const HEADING = '인증번호를 앱에 입력해 주세요';
-const LIFETIME_NOTE = `${CODE_LIFETIME_MINUTES}분 동안 한 번만 쓸 수 있어요. 다른 사람에게는 알려 주지 마세요.`;
+const LIFETIME_NOTE = `${CODE_LIFETIME_MINUTES}분 동안 한 번만 쓸 수 있어요.`;
+const SECRECY_NOTE = '다른 사람에게는 알려 주지 마세요.';
 const FOOTER = '직접 요청하지 않았다면 이 메일은 무시해도 괜찮아요.';
 
 // Mail clients support only tables and inline styles reliably.
@@ -26,7 +27,9 @@ const renderHtml = (code) => `<!doctype html>
         <h1 style="margin:0;color:#111827;font-size:19px">${HEADING}</h1>
         <p style="margin:20px 0;padding:20px 0;border-radius:16px;background:#E3F3F0;color:#0F766E;
           font-size:34px;font-weight:800;letter-spacing:8px;text-align:center">${code}</p>
-        <p style="margin:0;color:#111827;font-size:15px;line-height:1.6">${LIFETIME_NOTE}</p>
+        <p style="margin:0;color:#111827;font-size:15px;line-height:1.6">
+          ${LIFETIME_NOTE}<br>${SECRECY_NOTE}
+        </p>
       </td>
     </tr>
     <tr>
@@ -41,7 +44,7 @@ export async function sendCodeMail({ mailer, logger }, email, code) {
     await mailer.send({
       to: email,
       subject: `[살각] 인증번호 ${code}`,
-      text: [`${HEADING}.`, code, LIFETIME_NOTE, FOOTER].join('\n\n'),
+      text: [`${HEADING}.`, code, `${LIFETIME_NOTE} ${SECRECY_NOTE}`, FOOTER].join('\n\n'),
       html: renderHtml(code),
     });
   } catch (error) {
