@@ -1,6 +1,6 @@
 import { findTerms } from './classification/findTerms.js';
 import { regex } from './regex.js';
-import { PACK_UNIT } from './vocabulary/amounts.js';
+import { PACK_UNIT, VOUCHER } from './vocabulary/amounts.js';
 import { ANNOUNCEMENT, COUPON, MOBILE_PLAN, REWARD, ROUNDUP } from './vocabulary/postTypes.js';
 
 /** Beside the name of a points service, an amount below this is a reward. */
@@ -25,6 +25,8 @@ const BENEFIT_PATTERNS = [
 
 /** A size, a count, a face value or a model code. */
 const SPECIFICATION = regex`\d ?(?:${PACK_UNIT}(?!월|인트)|tb|인치|만 ?원권)|[a-z]-?\d{3}|\d{3}[a-z]`;
+/** A voucher with a rate but no face value stands for every denomination: "기프트카드 7%". */
+const VOUCHER_OF_ANY_VALUE = regex`^\D*${VOUCHER} ?[\d.]+ ?%\D*$`;
 const MORE_PRODUCTS = /(?: 등|[ \da-z개]외)(?= |\d|$)/i;
 const PRODUCT_LIST = /[가-힣](?: ?[/,·] ?[가-힣][가-힣 ]*){2}/;
 const ASIDE = /\([^()]*\)/g;
@@ -58,6 +60,7 @@ function isRoundup({ clause, price }) {
   const hasMoreProducts = otherProducts.length > 0;
   if (hasMoreProducts && (!price || price.form === 'from')) return true;
   if (SPECIFICATION.test(firstProduct)) return false;
+  if (VOUCHER_OF_ANY_VALUE.test(firstProduct)) return true;
   if (!price && ANNOUNCEMENT_PATTERN.test(text)) return true;
   return ROUNDUP_PATTERN.test(text) || (hasMoreProducts && PRODUCT_LIST.test(firstProduct));
 }

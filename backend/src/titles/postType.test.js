@@ -8,6 +8,7 @@ describe('isSingleProduct', () => {
     ['a coupon', '배달 5000원 할인 쿠폰'],
     ['a payment discount', '편의점 1만원 이상 결제시 30% 할인'],
     ['a mobile plan', '알뜰폰 100GB 4개월 (월 1,900원)'],
+    ['a voucher without a face value', '게임 기프트카드 7% 할인 (93,000원/무료)'],
     ['a sale without a price', '햇살상회 여름 세일'],
     ['a roundup at one price', '여름 반팔티 모음전 (9,900원/무료)'],
     ['a list of products', '샌들/운동화/모자 외 (9,900원/무료)'],

@@ -25,22 +25,27 @@ const FIELD_END = String.raw` ?(?:[()\]…]|$)`;
 
 /** Rules for when shipping is free, most specific first, each with the note that users see. */
 const CONDITION_RULES = [
+  // 네멤무배
   [regex`${SHIPPING_MEMBERSHIP}[^\d/(),+\n]{0,6}${FREE}`, () => '멤버십 무료배송'],
+  // 무료(와우)
   [regex`${FREE} ?\( ?${SHIPPING_MEMBERSHIP}`, () => '멤버십 무료배송'],
+  // 3만 이상 무료
   [
     regex`(?<amount>[\d.]{1,4}만(?:\d천)?|[\d,]{4,7}(?= ?원? ?이상)) ?원?${MINIMUM} ?${FREE}`,
     ({ amount }) => `${formatThreshold(amount)} 이상 무료배송`,
   ],
-  // Without 이상, a count is a minimum only at the start of the field: "10개 무배" is a pack.
+  // 2장 이상 무배. Without 이상 the count must start the field, since "양말 10개 무배" is a pack.
   [
     regex`(?:[/\\] ?|(?=\d+${QUANTITY_UNIT} ?(?:이상|구매)))(?<quantity>\d+${QUANTITY_UNIT})[^\d/()\n]{0,8}${FREE}`,
     ({ quantity }) => `${quantity} 이상 무료배송`,
   ],
+  // 선착순 무배
   [regex`${SHIPPING_CONDITION} ?${FREE}|/ ?${CONDITIONAL_DELIVERY} ?\)`, () => '조건부 무료배송'],
   [/픽업 ?무료|\/ ?(?:매장 ?)?픽업/, () => '매장 픽업'],
 ];
 
 const FEE_ANYWHERE = regex`${SHIPPING_FEE}[ :]*${FEE}`;
+// An amount that comes after 무료 or 무배 is a remark, not the fee.
 const FEE_IN_FIELD = regex`^[^무]*?${FIELD_START}${FEE}(?:${FIELD_END}| ?${PAID_SHIPPING}|,| (?!원|${NON_PRICE_SUFFIX}))`;
 const FREE_ANYWHERE = regex`(?:(?<![가-힣])|(?<=[원개팩]))${FREE_SHIPPING}|무료 ?배송|/ ?무료 ?\)`;
 const FREE_IN_FIELD = regex`${FREE}|${FIELD_START}(?:${FREE_SHIPPING_FIELD}${FIELD_END}|${ELECTRONIC_DELIVERY})`;
@@ -68,14 +73,15 @@ function findConditionNote(text) {
   return null;
 }
 
-/** `field` is where shipping is expected, so a bare amount or 무료 counts there and not in `text`. */
+/** `field` is where shipping is expected, so a bare amount or 무료 counts there and not elsewhere. */
 function parseShippingText(field, otherText = '') {
   const text = `${field}\n${otherText}`;
   const shippingFee = findFee(field, FEE_IN_FIELD) ?? findFee(text, FEE_ANYWHERE);
   const shippingNote = findConditionNote(text);
   if (shippingFee !== null || shippingNote !== null) return { shippingFee, shippingNote };
-  if (FREE_IN_FIELD.test(field) || FREE_ANYWHERE.test(text))
+  if (FREE_IN_FIELD.test(field) || FREE_ANYWHERE.test(text)) {
     return { shippingFee: 0, shippingNote };
+  }
   return PAID.test(text) ? { shippingFee, shippingNote: '배송비 별도' } : null;
 }
 

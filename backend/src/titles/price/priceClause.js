@@ -24,6 +24,7 @@ function scoreCandidate({ before, bracket, hasShippingField }) {
 /** Whether `other` prices another product, rather than the same one under a condition. */
 function isAnotherProduct(text, price, other) {
   if (other.currency !== price.currency || ENDS_WITH_CONDITION.test(other.before)) return false;
+  // Another product's name stands between the two: "버거 3900원, 콜라 1500원".
   const textBetween = text.slice(price.end, other.start);
   return /[,/+&·].*[가-힣a-z\d][가-힣a-z]|^ [가-힣a-z]{2,}.* $/i.test(textBetween);
 }

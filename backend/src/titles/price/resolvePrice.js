@@ -54,6 +54,7 @@ function isTitleMoreReliable(titlePrice, columnPrice) {
   if (titlePrice.form === 'from') return titlePrice.currency === columnPrice.currency;
   if (titlePrice.form !== 'exact' || !titlePrice.value) return false;
   if (titlePrice.currency !== columnPrice.currency) {
+    // The same figure in two currencies is a dollar price entered in a won column.
     return Math.abs(titlePrice.value - columnPrice.value) < 1;
   }
   const ratio = titlePrice.value / columnPrice.value;

@@ -6,6 +6,7 @@ export const FALSE_COMPOUNDS = parseWords(`
   윈드스토퍼 서스펜션 쇼콜라 키친에이드 무설탕 고칼슘 앞치마 코브라 다이버즈 매킨토시 맥킨토시 프린스
   그래니트 클락스 카드수납 트리코트 플럼코트 스쿼드론 빌트인형 한그릇 스폰지밥 네모바지 유튜브구독
   스파클링 스파클링워터 밀키스무디 마데카소사이드 포스트바이오틱스 블루칩 싱글칩 목욕탕
+  흑백레이저 컬러레이저 골프레이저
 `);
 
 /** The one-syllable kinds that keep their meaning at the end of a compound: 찰떡, 기린빵. */

@@ -24,4 +24,6 @@ export const ANNOUNCEMENT = buildAlternation(`
   세일 sale 할인 행사 이벤트 프로모션 경품 감사제 공지 안내 예고 라방 라이브_방송 쇼핑_라이브
 `);
 
-export const MOBILE_PLAN = buildAlternation('알뜰폰 요금제 kt망 lg망 u+망 유플망 통문무');
+export const MOBILE_PLAN = buildAlternation(
+  '알뜰폰 요금제 kt망 lg망 u+망 유플망 통문무 +_1mbps +_3mbps +_5mbps',
+);
