@@ -1,5 +1,6 @@
 import { lockCatalog } from '../core/locks.js';
 import { detachKey, lockDealLink, pinKeys, redirectProduct } from '../products/corrections.js';
+import { splitObservedItems } from './malls/splitObservedItems.js';
 import { moveProductReferences } from './productReferences.js';
 import { propagateDealChanges } from './propagateChanges.js';
 
@@ -32,9 +33,14 @@ export function mergeProducts(context, { sourceId, targetId }, transaction) {
 /** Makes one key of a product, with its deals, a new product. The new id comes second. */
 export function splitProductKey(context, { productId, normalizedKey }, transaction) {
   async function split() {
-    const productIds = await detachKey(context, { productId, normalizedKey }, transaction);
-    await pinKeys(context, productIds, transaction);
-    return productIds;
+    const [sourceId, targetId] = await detachKey(
+      context,
+      { productId, normalizedKey },
+      transaction,
+    );
+    await pinKeys(context, [sourceId, targetId], transaction);
+    await splitObservedItems(context, { sourceId, targetId }, transaction);
+    return [sourceId, targetId];
   }
   return applyCorrection(context, split, transaction);
 }

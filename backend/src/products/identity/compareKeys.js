@@ -20,6 +20,13 @@ const MATCH_RULES = [
       specificity >= 4 && rare.added === 0 && replaced <= shared / 4,
   },
   {
+    name: 'same long name',
+    maxPriceRatio: 1.6,
+    requiresPrice: false,
+    applies: ({ replaced, rare, specificity }) =>
+      specificity >= 8 && rare.added === 0 && replaced === 0,
+  },
+  {
     name: 'same mall item',
     maxPriceRatio: 1.3,
     requiresPrice: false,
@@ -74,11 +81,10 @@ function isPricePlausible(rule, { priceRatio, hasOmission }) {
   );
 }
 
-export function findRule(first, second) {
-  if (findConflict(first.signature, second.signature)) return null;
-  const evidence = collectEvidence(first, second);
-  return MATCH_RULES.find((rule) => rule.applies(evidence) && isPricePlausible(rule, evidence))
-    ?.name;
+/** Returns the name of the first rule that the evidence satisfies, or null. */
+export function findMatchRule(evidence) {
+  const isSatisfied = (rule) => rule.applies(evidence) && isPricePlausible(rule, evidence);
+  return MATCH_RULES.find(isSatisfied)?.name ?? null;
 }
 
 /**
@@ -88,8 +94,7 @@ export function findRule(first, second) {
 export function scoreMatch(first, second) {
   if (findConflict(first.signature, second.signature)) return 0;
   const evidence = collectEvidence(first, second);
-  if (!MATCH_RULES.some((rule) => rule.applies(evidence) && isPricePlausible(rule, evidence)))
-    return 0;
+  if (!findMatchRule(evidence)) return 0;
 
   const { shared, added, replaced, priceRatio } = evidence;
   return shared / (shared + added + replaced) / (priceRatio ?? 1);

@@ -5,7 +5,7 @@ import { measureCoverage } from './wordOverlap.js';
 const TRAIT_WEIGHTS = { brand: 2, multipack: 2, size: 1 };
 
 /** Measures that set the price, so that a title without them could be any of several products. */
-const DEFINING_DIMENSIONS = ['storage', 'faceValue'];
+const DEFINING_DIMENSIONS = ['storage', 'faceValue', 'stage'];
 
 /**
  * @typedef {object} Evidence What two keys have in common. Lengths are in syllables.

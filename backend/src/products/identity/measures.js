@@ -33,6 +33,12 @@ const MEASURE_UNITS = {
   인용: ['people', 1],
   인: ['people', 1],
   겹: ['plies', 1],
+  도어: ['doors', 1],
+  도: ['degrees', 1],
+  포트: ['ports', 1],
+  엽: ['blades', 1],
+  단계: ['stage', 1],
+  단: ['speeds', 1],
   종: ['kinds', 1],
 };
 

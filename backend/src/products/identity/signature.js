@@ -3,17 +3,17 @@ import { findTerms } from '../../titles/classification/findTerms.js';
 import { TRUNCATION_MARK } from '../../titles/normalize.js';
 import { parseContents } from '../../titles/pack/parseContents.js';
 import { extractMeasures } from './measures.js';
+import { selectModelCodes } from './modelCodes.js';
 import { removeOfferText } from './offerText.js';
 import { extractVariants } from './variants.js';
 import { CONSOLES } from './vocabulary/variants.js';
-import { buildVocabularyPattern, extractWords, selectRareWords } from './words.js';
+import { buildVocabularyPattern, extractWords, respellText, selectRareWords } from './words.js';
 
 const MIN_CONSOLE_PRICE = 250_000;
 const CONSOLE_PATTERN = buildVocabularyPattern(CONSOLES);
 
-const MODEL_CODE_PATTERN = /^(?=.*[a-z])(?=(?:\D*\d){2})[a-z\d]{6,}$/;
-// Many different computers and graphics cards are named after one chip.
-const CHIP_PATTERN = /^(?:rtx|gtx|rx)?\d{4,5}[a-z]{0,5}(?:3d)?$/;
+// Without a weight or volume, fewer pieces than this may be a set of shirts or cables.
+const MIN_CONSUMABLE_COUNT = 12;
 
 /**
  * @typedef {object} Signature What a name says about which product it is.
@@ -25,6 +25,7 @@ const CHIP_PATTERN = /^(?:rtx|gtx|rx)?\d{4,5}[a-z]{0,5}(?:3d)?$/;
  * @property {string[]} kinds
  * @property {string[]} variants Tiers and flavours, which both titles must state.
  * @property {string[]} details Grades and forms, which a title may leave out.
+ * @property {string[]} choices Words that exclude others, such as 남성 and 여성.
  * @property {string[]} codes Model codes long enough to identify a product alone.
  * @property {Record<string, number[]>} measures Values by dimension.
  * @property {number[]} unitSizes In g or ml, ascending.
@@ -54,8 +55,7 @@ function describeWords(text) {
     parts: parts.length > 1 ? parts : [],
     brands: listNames(brands),
     kinds: listNames(kinds),
-    ...extractVariants(text),
-    codes: uniq(words.filter((word) => MODEL_CODE_PATTERN.test(word) && !CHIP_PATTERN.test(word))),
+    codes: selectModelCodes(words),
   };
 }
 
@@ -69,15 +69,25 @@ function measurePortions({ quantities, amount }) {
   return amount.totalSize && portions.length > 0 ? { portions } : {};
 }
 
+/** "90정 4통" and "180정 2통" have one total, in packages of different sizes. */
+function measurePackages({ quantities, amount }) {
+  const inner = quantities.find(({ unit }) => /^(?:매|정|캡슐)$/.test(unit));
+  return inner?.value < amount.count ? { piecesPerPackage: [inner.value] } : {};
+}
+
 /** @returns {Signature} */
 export function buildSignature({ name, price, isUsed }) {
   const contents = parseContents(name);
   const { measures, rest } = extractMeasures(removeOfferText(contents));
+  const text = respellText(rest);
+  const amount = describeAmount(contents);
+  const isConsumable = amount.count >= (amount.totalSize ? 2 : MIN_CONSUMABLE_COUNT);
   return {
     qualifiers: listQualifiers(contents.text, { price, isUsed }),
-    ...describeWords(rest),
-    ...describeAmount(contents),
-    measures: { ...measures, ...measurePortions(contents) },
+    ...describeWords(text),
+    ...extractVariants(text, { isConsumable }),
+    ...amount,
+    measures: { ...measures, ...measurePortions(contents), ...measurePackages(contents) },
     isTruncated: name.endsWith(TRUNCATION_MARK),
   };
 }

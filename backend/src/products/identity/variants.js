@@ -1,23 +1,34 @@
-import { difference, uniq } from 'es-toolkit';
-import { DETAILS, LOOKALIKES, VARIANTS, WHOLE_WORD_DETAILS } from './vocabulary/variants.js';
-import { buildVocabularyPattern, extractWords } from './words.js';
+import { difference, intersection, uniq } from 'es-toolkit';
+import {
+  COLOR_VARIANTS,
+  DETAILS,
+  EXCLUSIVE_GROUPS,
+  LOOKALIKES,
+  VARIANTS,
+  WHOLE_WORD_DETAILS,
+} from './vocabulary/variants.js';
+import { buildVocabularyPattern, splitWords } from './words.js';
 
 const TERM_PATTERN = buildVocabularyPattern([...VARIANTS, ...DETAILS, ...LOOKALIKES]);
+const CHOICE_PATTERN = buildVocabularyPattern([...EXCLUSIVE_GROUPS.flat(), ...LOOKALIKES]);
 const OPTION_LIST_PATTERN = /(?<![가-힣])[가-힣]+(?:\/[가-힣]+)+/g;
 
-function findVariantTerms(text) {
-  const words = extractWords(text);
-  const terms = difference(words.join(' ').match(TERM_PATTERN) ?? [], LOOKALIKES);
-  return uniq([...terms, ...words.filter((word) => WHOLE_WORD_DETAILS.includes(word))]);
-}
+const findTerms = (text, pattern) => uniq(difference(text.match(pattern) ?? [], LOOKALIKES));
 
 /**
- * Finds the `variants` of lower-case `text`, which another title must repeat, and its `details`,
- * which another title may leave out. Flavours offered as options ("간장/매콤") are details.
+ * Finds the `variants` of respelled `text`, which another title must repeat, and its `details` and
+ * `choices`, which another title may leave out. Flavours offered as options ("간장/매콤") are details.
  */
-export function extractVariants(text) {
-  const variants = findVariantTerms(text.replace(OPTION_LIST_PATTERN, ' ')).filter((term) =>
-    VARIANTS.includes(term),
-  );
-  return { variants, details: difference(findVariantTerms(text), variants) };
+export function extractVariants(text, { isConsumable }) {
+  const words = splitWords(text);
+  const requiredTerms = findTerms(text.replace(OPTION_LIST_PATTERN, ' '), TERM_PATTERN);
+  const variants = intersection(requiredTerms, VARIANTS);
+  return {
+    variants: [...variants, ...(isConsumable ? intersection(COLOR_VARIANTS, words) : [])],
+    details: [
+      ...difference(findTerms(text, TERM_PATTERN), variants),
+      ...intersection(WHOLE_WORD_DETAILS, words),
+    ],
+    choices: findTerms(text, CHOICE_PATTERN),
+  };
 }

@@ -1,4 +1,4 @@
-import { escapeRegExp, orderBy } from 'es-toolkit';
+import { compact, escapeRegExp, orderBy, partition } from 'es-toolkit';
 import { BRANDS } from '../../titles/vocabulary/brands.js';
 import { COMMON_WORDS } from './vocabulary/commonWords.js';
 import { FILLERS, WHOLE_WORD_FILLERS } from './vocabulary/fillers.js';
@@ -10,41 +10,44 @@ export const isHangul = (word) => /^[가-힣]/.test(word);
 
 /** Builds a pattern that finds the longest of `terms`: Hangul anywhere, Latin as a whole word. */
 export function buildVocabularyPattern(terms) {
-  const toAlternatives = (group) =>
-    orderBy(group, ['length'], ['desc']).map(escapeRegExp).join('|');
-  const latinTerms = terms.filter((term) => !isHangul(term));
-  const latinPattern = `(?<![a-z])(?:${toAlternatives(latinTerms)})(?![a-z])`;
-  return new RegExp(`${toAlternatives(terms.filter(isHangul))}|${latinPattern}`, 'g');
+  const sources = orderBy(terms, ['length'], ['desc']).map(escapeRegExp);
+  const [hangul, latin] = partition(sources, isHangul).map((group) => group.join('|'));
+  return new RegExp(compact([hangul, latin && `(?<![a-z])(?:${latin})(?![a-z])`]).join('|'), 'g');
 }
 
-const CANONICAL_SPELLINGS = new Map(
-  [...BRANDS, ...SYNONYMS].flatMap(({ name, aliases }) => {
-    const spelling = name.toLowerCase().replaceAll(' ', '');
-    return [spelling, ...aliases].map((alias) => [alias, spelling]);
-  }),
+const USUAL_SPELLINGS = new Map(
+  [...BRANDS, ...SYNONYMS].flatMap(({ name, aliases }) =>
+    [name, ...aliases].map((alias) => [alias.toLowerCase(), name.toLowerCase()]),
+  ),
 );
-const SPELLING_PATTERN = buildVocabularyPattern([...CANONICAL_SPELLINGS.keys()]);
-const FILLER_PATTERN = new RegExp(orderBy(FILLERS, ['length'], ['desc']).join('|'), 'g');
+const SPELLING_PATTERN = buildVocabularyPattern([...USUAL_SPELLINGS.keys()]);
+const FILLER_PATTERN = buildVocabularyPattern(FILLERS);
 const COMMON_WORD_PATTERN = buildVocabularyPattern(COMMON_WORDS);
-const WHOLE_WORD_FILLER_SET = new Set(WHOLE_WORD_FILLERS);
 
-/** Splits lower-case `text` into the words that identify a product, each in its usual spelling. */
+const isWholeWordFiller = (word) => WHOLE_WORD_FILLERS.has(word);
+
+/** Replaces each alias of a brand or a word in lower-case `text` with its usual spelling. */
+export function respellText(text) {
+  return text.replace(SPELLING_PATTERN, (alias) => USUAL_SPELLINGS.get(alias));
+}
+
+/** Splits lower-case `text` at spaces, punctuation and changes of script. */
+export function splitWords(text) {
+  return text.match(WORD_PATTERN) ?? [];
+}
+
+/** Returns the words of lower-case `text` without its fillers. */
 export function extractWords(text) {
-  const words = text
-    .replace(FILLER_PATTERN, ' ')
-    .replace(SPELLING_PATTERN, (alias) => CANONICAL_SPELLINGS.get(alias))
-    .match(WORD_PATTERN);
-  return (words ?? []).filter((word) => !WHOLE_WORD_FILLER_SET.has(word));
+  return splitWords(text.replace(FILLER_PATTERN, ' ')).filter((word) => !isWholeWordFiller(word));
+}
+
+export function countFillers(text) {
+  return (
+    splitWords(text).filter(isWholeWordFiller).length + (text.match(FILLER_PATTERN) ?? []).length
+  );
 }
 
 /** Returns what remains of `words` without those that many products share. */
 export function selectRareWords(words) {
-  return words.join(' ').replace(COMMON_WORD_PATTERN, ' ').match(/\S+/g) ?? [];
-}
-
-export function countFillers(text) {
-  const wholeWords = (text.match(WORD_PATTERN) ?? []).filter((word) =>
-    WHOLE_WORD_FILLER_SET.has(word),
-  );
-  return wholeWords.length + (text.match(FILLER_PATTERN) ?? []).length;
+  return splitWords(words.join(' ').replace(COMMON_WORD_PATTERN, ' '));
 }

@@ -19,8 +19,8 @@ function extractGrams(words) {
 
 /** Listings of one product share their count or their total size, so grams are indexed under each. */
 function listPartitions({ count, totalSize }) {
-  const partitions = compact([count > 1 && `count:${count}`, totalSize && `size:${totalSize}`]);
-  return partitions.length > 0 ? partitions : ['single'];
+  if (totalSize === null) return [`count:${count}`];
+  return compact([count > 1 && `count:${count}`, `size:${totalSize}`]);
 }
 
 /** Returns the index terms of a listing. An identifier weighs enough to make a candidate alone. */

@@ -13,7 +13,7 @@ const OFFER_WORDS = `
 
 const PRAISE_WORDS = `
   정품 공식 정발 국내정발 신상 신상품 신제품 신모델 신형 최신형 인기 베스트 추천 프리미엄 명품 가성비
-  대용량 맛있는 고당도 산지직송 제철 신선 당일도정 당일생산 당일수확 당일조업 실중량 개별포장 국내생산
+  대용량 맛있는 고당도 산지직송 제철 신선 당일도정 당일생산 당일수확 당일조업 실중량 개별포장
   국내산 남녀공용 남여공용 공용 남녀 남여 무라벨 유라벨 뚱캔 멸균 여름 사계절 기능성 데일리 초경량 저소음
   모바일 잔액관리형 자급제 자급제폰 리뉴얼 탄산음료 이온음료 음료수`;
 
@@ -24,8 +24,10 @@ const COLOR_WORDS = `
 export const FILLERS = parseWords(`${OFFER_WORDS} ${PRAISE_WORDS}`);
 
 /** Fillers that are also parts of other words ("블랙야크", "중국산"). Removed only as whole words. */
-export const WHOLE_WORD_FILLERS = parseWords(`
+export const WHOLE_WORD_FILLERS = new Set(
+  parseWords(`
   ${COLOR_WORDS} black white gray grey silver
-  외 등 총 각 및 택 약 개 원 캔 병 팩 봉 펫 페트 박스 세트 국산 음료 토스 카페 와우 회원 쿠팡 네이버 지마켓 알리
+  외 등 총 각 및 택 약 개 원 캔 병 팩 봉 펫 페트 박스 세트 음료 토스 카페 와우 회원 쿠팡 네이버 지마켓 알리
   공구 정가 매장 카드 종류 이상 임박 기한임박 한정 추가 최대 상품 제품 버전 에디션 타입 사이즈 전용 기획
-  new the of and or by for with can pet box set ea edition`);
+  new the of and or by for with can pet box set ea edition`),
+);

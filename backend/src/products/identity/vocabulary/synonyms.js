@@ -9,6 +9,7 @@ export const SYNONYMS = parseTerms(`
   갤럭시|galaxy 아이폰|iphone 아이패드|ipad 에어팟|airpods 맥북|macbook 워치|watch 버즈|buds 핏|fit 탭|tab
   스위치|switch|ns 컨트롤러|controller|콘트롤러 프로컨트롤러|프로콘 듀얼센스|dualsense 라이젠|ryzen 지포스|geforce
   라데온|radeon 게이밍|gaming|게임용 무선|wireless 블루투스|bluetooth 와이파이|wifi
+  국내산|국산|국내생산 미국산 중국산 태국산 영국산 외국산
   펩시|펩시콜라 코카콜라|코크 아이스아메리카노|아아 메가커피|메가mgc커피 파리바게뜨|파리바게트
   휴지통|쓰레기통 러닝|런닝 서큘레이터|써큘레이터 키친타월|키친타올 타월|타올 재킷|자켓 트레킹|트래킹 프라이팬|후라이팬
   드라이기|드라이어 에어프라이어|에어프라이기|에어후라이어 선크림|썬크림 선스틱|썬스틱 화장지|롤화장지|롤휴지

@@ -19,10 +19,14 @@ const ACCESSORIES = `
 /** Words that make another product. When one title has one, the other must have it too. */
 export const VARIANTS = parseWords(`${TIERS} ${FLAVORS} ${FORMS} ${ACCESSORIES}`);
 
+/** A colour does not matter on a mouse, but "신라면 블랙" is another product than "신라면". */
+export const COLOR_VARIANTS = parseWords('블랙 화이트 레드');
+
 /** Words that contain a variant without being one. */
 export const LOOKALIKES = parseWords(`
   프로틴 프로바이오틱스 프로폴리스 프로젝터 프로젝트 프로필 프로그램 에어컨 에어프라이어 에어로 에어서큘레이터
-  미니멀 미니언즈 슈퍼푸드 플립플랍`);
+  미니멀 미니언즈 슈퍼푸드 플립플랍 프로모션
+  프라임 아디제로 슈퍼라이트 슈퍼스트라이크 슈퍼플라워 롯데슈퍼 유무선 오곡으로`);
 
 /** Grades and forms. A title may leave them out, but two titles must not state different ones. */
 export const DETAILS = parseWords(`
@@ -43,7 +47,8 @@ export const EXCLUSIVE_GROUPS = [
   '벽걸이 스탠드 창문형 탁상용',
   '드럼 일반',
   '강아지 고양이',
-  '미국산 호주산 중국산 칠레산 캐나다산 스페인산 노르웨이',
+  '스위치 ps4 ps5 xbox 스팀',
+  '국내산 수입산 미국산 호주산 중국산 칠레산 캐나다산 스페인산 노르웨이',
 ].map(parseWords);
 
 /** A title with one of these and a console's price is the console, whatever game it names. */
