@@ -4,7 +4,7 @@ import { parseCronItem, run } from 'graphile-worker';
 import pg from 'pg';
 import { startHeartbeat } from './heartbeat.js';
 import {
-  createQueueLogger,
+  createQueueOptions,
   createTaskList,
   DEFAULT_MAX_ATTEMPTS,
   enqueueJobs,
@@ -52,10 +52,8 @@ export async function startJobRunner(context, jobs) {
     const events = new EventEmitter();
     events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
     return run({
-      pgPool,
+      ...createQueueOptions(context, pgPool),
       events,
-      logger: createQueueLogger(context),
-      noHandleSignals: true,
       concurrency: POOL_CONCURRENCY[poolName],
       taskList: createTaskList(context, poolJobs),
       parsedCronItems: poolJobs.filter((job) => job.cron).map(toCronItem),

@@ -25,16 +25,14 @@ export const DEFAULT_MAX_ATTEMPTS = 10;
 
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
 
-export function createQueueLogger({ logger }) {
-  return new Logger((scope) => (level, message) => logger[LOG_LEVELS[level]](scope, message));
-}
-
-/** Options for a Graphile Worker call that opens and closes its own connections. */
-export function createQueueOptions(context) {
+/** Without `pgPool`, Graphile Worker opens and closes connections of its own. */
+export function createQueueOptions({ config, logger }, pgPool) {
   return {
-    connectionString: context.config.DATABASE_URL,
-    logger: createQueueLogger(context),
+    ...(pgPool ? { pgPool } : { connectionString: config.DATABASE_URL }),
+    logger: new Logger((scope) => (level, message) => logger[LOG_LEVELS[level]](scope, message)),
     noHandleSignals: true,
+    // Only batched results are flushed on shutdown. Otherwise a finished job could run again.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
 
