@@ -5,6 +5,10 @@ export function parseHttpUrl(text, baseUrl) {
   return url?.protocol === 'https:' || url?.protocol === 'http:' ? url : null;
 }
 
+export function isInDomain(url, domain) {
+  return url.hostname === domain || url.hostname.endsWith(`.${domain}`);
+}
+
 /** Looks a query parameter up case-insensitively: malls accept both `goodscode` and `goodsCode`. */
 export function getQueryParameter(url, name) {
   const entry = [...url.searchParams].find(([key]) => key.toLowerCase() === name.toLowerCase());

@@ -4,7 +4,7 @@ import { findPrice } from '../won.js';
 
 // The deal pages use the "c-card-item" classes, and the best-seller page the others.
 const CARD_SELECTOR = '.c-card-item, #bestPrdList li';
-const NAME_SELECTOR = '.c-card-item__name dd, .pname';
+const NAME_SELECTOR = '.c-card-item__name dd, .pname > p, .pname:not(:has(p))';
 const PRICE_SELECTOR = '.c-card-item__price, .sale_price';
 const SHIPPING_SELECTOR = '.c-card-item__price-delivery, .c-card-item__delivery';
 

@@ -1,6 +1,14 @@
 import { parseExpressionAt } from 'acorn';
 import { attempt, isPlainObject } from 'es-toolkit';
 
+function toLiteralObject(properties) {
+  const entries = properties
+    .filter((property) => property.type === 'Property' && !property.computed)
+    .map(({ key, value }) => [key.name ?? key.value, toLiteralValue(value)]);
+  // A key such as "toString" would make every conversion of the object throw.
+  return Object.fromEntries(entries.filter(([key]) => !(key in Object.prototype)));
+}
+
 /** Converts a syntax tree to the data that it spells out. Anything computed becomes undefined. */
 function toLiteralValue(node) {
   switch (node?.type) {
@@ -9,11 +17,7 @@ function toLiteralValue(node) {
     case 'ArrayExpression':
       return node.elements.map(toLiteralValue);
     case 'ObjectExpression':
-      return Object.fromEntries(
-        node.properties
-          .filter((property) => property.type === 'Property' && !property.computed)
-          .map(({ key, value }) => [key.name ?? key.value, toLiteralValue(value)]),
-      );
+      return toLiteralObject(node.properties);
     case 'UnaryExpression':
       return node.operator === '-' ? -toLiteralValue(node.argument) : undefined;
     // Parsing from the first value of `var a = 1, b = 2` yields the sequence `1, b = 2`.
@@ -48,8 +52,23 @@ export function findScriptValue($, name) {
 }
 
 export function findNextPageProps($) {
-  const [, nextData] = attempt(() => JSON.parse($('script#__NEXT_DATA__').first().text()));
-  return nextData?.props?.pageProps;
+  return parseLiteral($('script#__NEXT_DATA__').first().text())?.props?.pageProps;
+}
+
+/** Returns the top-level JSON-LD nodes, those of a graph, and their main entities. */
+export function findJsonLdNodes($) {
+  // Shops paste descriptions into their JSON with the line breaks unescaped.
+  const parseScript = (script) =>
+    parseLiteral(
+      $(script)
+        .text()
+        .replace(/[\r\n]/g, ' '),
+    );
+  return $('script[type="application/ld+json"]')
+    .toArray()
+    .flatMap((script) => toObjectList(parseScript(script)))
+    .flatMap((node) => [node, ...toObjectList(node['@graph'])])
+    .flatMap((node) => [node, ...toObjectList(node.mainEntity)]);
 }
 
 export function getMetaContent($, name) {

@@ -1,4 +1,4 @@
-import { parseLiteral, toObjectList } from '../pages/pageData.js';
+import { findJsonLdNodes, toObjectList } from '../pages/pageData.js';
 
 const PRODUCT_TYPES = ['Product', 'ProductGroup', 'IndividualProduct'];
 const MAX_MICRODATA_DEPTH = 4;
@@ -10,21 +10,6 @@ export function getTermName(term) {
 
 function isProductNode(node) {
   return [node['@type']].flat().some((type) => PRODUCT_TYPES.includes(getTermName(type)));
-}
-
-function findJsonLdNodes($) {
-  // Shops paste descriptions into their JSON with the line breaks unescaped.
-  const parseScript = (script) =>
-    parseLiteral(
-      $(script)
-        .text()
-        .replace(/[\r\n]/g, ' '),
-    );
-  return $('script[type="application/ld+json"]')
-    .toArray()
-    .flatMap((script) => toObjectList(parseScript(script)))
-    .flatMap((node) => [node, ...toObjectList(node['@graph'])])
-    .flatMap((node) => [node, ...toObjectList(node.mainEntity)]);
 }
 
 /** Converts a microdata item to the object that JSON-LD would hold for it. */
