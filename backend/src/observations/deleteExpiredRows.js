@@ -8,7 +8,7 @@ export async function deleteExpiredRows({ db, clock }) {
   const now = clock.now();
   const cutoff = subDays(now, RETENTION_DAYS);
   await db.ObservationTarget.destroy({
-    where: { isConfigured: false, isPriority: false, expiresAt: { [Op.lt]: now } },
+    where: { isConfigured: false, expiresAt: { [Op.lt]: now } },
   });
   await db.ObservedItem.destroy({ where: { seenAt: { [Op.lt]: cutoff } } });
   await db.MallOutcome.destroy({ where: { day: { [Op.lt]: toKoreanDay(cutoff) } } });

@@ -1,5 +1,9 @@
+import { uniqBy } from 'es-toolkit';
+
 const INPUT_ROWS = `unnest($itemKeys::text[], $names::text[], $usedFlags::boolean[])
   WITH ORDINALITY AS input(item_key, name, is_used, position)`;
+
+const getItemIdentity = ({ itemKey, name, isUsed }) => `${itemKey} ${isUsed} ${name}`;
 
 function bindItems(items) {
   return {
@@ -9,7 +13,7 @@ function bindItems(items) {
   };
 }
 
-/** Returns the items that have never been matched under their present name. */
+/** Returns the distinct items that have never been matched under their present name. */
 export async function findUnknownItems({ db }, items) {
   const rows = await db.select(
     `SELECT position::integer FROM ${INPUT_ROWS}
@@ -17,7 +21,8 @@ export async function findUnknownItems({ db }, items) {
      WHERE seen_at IS NULL ORDER BY 1`,
     bindItems(items),
   );
-  return rows.map(({ position }) => items[position - 1]);
+  const unknownItems = rows.map(({ position }) => items[position - 1]);
+  return uniqBy(unknownItems, getItemIdentity);
 }
 
 /** Marks the known `items` as seen, and returns those that are a product, with its `productId`. */
@@ -26,13 +31,14 @@ export async function markItemsSeen({ db, clock }, { items, feedId = null }, tra
     `UPDATE observed_items AS item SET seen_at = $now, feed_id = coalesce($feedId, feed_id)
      FROM ${INPUT_ROWS}
      WHERE (item.item_key, item.name, item.is_used) = (input.item_key, input.name, input.is_used)
-     RETURNING position::integer, product_id`,
+     RETURNING item.item_key, item.name, item.is_used, product_id`,
     { ...bindItems(items), now: clock.now(), feedId },
     transaction,
   );
-  return rows
-    .filter((row) => row.productId !== null)
-    .map(({ position, productId }) => ({ ...items[position - 1], productId }));
+  const productIds = new Map(rows.map((row) => [getItemIdentity(row), row.productId]));
+  return items
+    .map((item) => ({ ...item, productId: productIds.get(getItemIdentity(item)) }))
+    .filter((item) => item.productId);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { addKoreanDays, fromKoreanTime, toKoreanDay } from '@salgak/common/koreanTime';
 import { addHours, addMinutes } from 'date-fns';
+import { clamp } from 'es-toolkit';
 
 // After the malls' nightly feed exports, and before most users wake up.
 const DAILY_CHECK_TIME = '05:00';
@@ -17,12 +18,14 @@ function getDailyCheckTime(now, dayCount) {
  * in a row, this one included, that gave no price.
  */
 export function computeDueAt({ lastOutcome, missCount, isPriority, isConfigured }, now) {
-  if (lastOutcome === 'failed' && missCount <= MAX_RETRY_COUNT) {
+  const hasFailed = lastOutcome === 'failed';
+  if (hasFailed && missCount <= MAX_RETRY_COUNT) {
     return addMinutes(now, FIRST_RETRY_MINUTES * 2 ** (missCount - 1));
   }
   if (isPriority && ['ok', 'sold-out'].includes(lastOutcome)) {
     return addHours(now, PRIORITY_INTERVAL_HOURS);
   }
-  const backoffDays = Math.min(2 ** Math.max(missCount - 1, 0), MAX_BACKOFF_DAYS);
+  const missedDayCount = hasFailed ? missCount - MAX_RETRY_COUNT : missCount;
+  const backoffDays = clamp(2 ** (missedDayCount - 1), 1, MAX_BACKOFF_DAYS);
   return getDailyCheckTime(now, isConfigured ? 1 : backoffDays);
 }

@@ -3,8 +3,8 @@ import { isSameProduct } from '../products/isSameProduct.js';
 
 // Each matches a quantity or a run of alternatives, such as "5kg" or "3/5/10kg".
 const QUANTITY_PATTERNS = [
-  /(?<![\d.,/])\d[\d.,/]* ?(kg|g|ml|l|gb|tb)(?![a-z])\/?/gi,
-  /(?<![\d.,/])\d[\d,/]* ?(개입|개|병|캔|팩|봉|입|매|롤|포|정)\/?/g,
+  /(?<![\w.,])\d[\d.,/]* ?(kg|g|ml|l|gb|tb)(?![a-z])\/?/gi,
+  /(?<![\w.,])\d[\d,/]* ?(개입|개|병|캔|팩|봉|입|매|롤|포|정)\/?/g,
 ];
 
 /** Lets the option's quantity replace the heading's: "양파 3kg/5kg" and "5kg" give "양파 5kg". */

@@ -1,4 +1,4 @@
-import { chunk, compact, groupBy, minBy, pick, uniq, uniqBy } from 'es-toolkit';
+import { chunk, compact, groupBy, minBy, pick, uniq } from 'es-toolkit';
 import { upsertRows } from '../../core/bulkWrites.js';
 import { lockCatalog } from '../../core/locks.js';
 import { findUnknownItems, markItemsSeen } from '../../observations/observedItems.js';
@@ -8,13 +8,12 @@ import { propagateDealChanges, propagatePriceChanges } from '../propagateChanges
 
 // Polls wait for the catalog lock while a batch is matched, so batches stay small.
 const MATCH_BATCH_SIZE = 100;
-const IDENTITY_FIELDS = ['itemKey', 'name', 'isUsed'];
 
 async function matchItems(context, items, transaction) {
   await lockCatalog(context, transaction);
   const productIds = await matchMallItems(context, items, transaction);
   const rows = items.map((item, index) => ({
-    ...pick(item, IDENTITY_FIELDS),
+    ...pick(item, ['itemKey', 'name', 'isUsed']),
     productId: productIds[index],
     seenAt: context.clock.now(),
   }));
@@ -29,8 +28,7 @@ async function matchItems(context, items, transaction) {
 }
 
 async function matchUnknownItems(context, items) {
-  const getIdentity = (item) => JSON.stringify(item, IDENTITY_FIELDS);
-  const unknownItems = uniqBy(await findUnknownItems(context, items), getIdentity);
+  const unknownItems = await findUnknownItems(context, items);
   for (const batch of chunk(unknownItems, MATCH_BATCH_SIZE)) {
     await context.db.runTransaction((transaction) => matchItems(context, batch, transaction));
   }
