@@ -1,10 +1,14 @@
+import { subMilliseconds } from 'date-fns';
 import { partition } from 'es-toolkit';
 import { Op } from 'sequelize';
+import { OFFER_FRESHNESS_MS } from '../../prices/listings.js';
 import { findAlertableDeals } from '../alertableDeals.js';
 import { describeDeal, describeMallOffer, describeWatchMatch } from '../alertContent.js';
 import { lockUsers } from '../lockUsers.js';
 import { logAlerts } from '../logAlerts.js';
 import { shouldFireWatch } from './shouldFireWatch.js';
+
+const getUserIds = (rows) => rows.map((row) => row.userId);
 
 /** Loads the watches whose product's `currentLowest` has changed since they were last checked. */
 export function findDueWatches({ db }, productIds, transaction) {
@@ -21,8 +25,7 @@ export function findDueWatches({ db }, productIds, transaction) {
 async function lockDueWatches(context, productId, transaction) {
   const watches = await findDueWatches(context, [productId], transaction);
   if (watches.length === 0) return [];
-  const userIds = watches.map((watch) => watch.userId);
-  await lockUsers(context, userIds, transaction);
+  await lockUsers(context, getUserIds(watches), transaction);
   // Another worker may have checked them while this one waited for the lock.
   return findDueWatches(context, [productId], transaction);
 }
@@ -39,36 +42,38 @@ async function describeSeller(context, { productId, price }, transaction) {
      LEFT JOIN verdicts USING (product_id)
      JOIN products ON products.id = product_id
      WHERE product_id = $productId AND price = $price AND price_exclusion IS NULL
+       AND checked_at > $freshSince
      ORDER BY checked_at DESC, shipping_fee LIMIT 1`,
-    { productId, price },
+    { productId, price, freshSince: subMilliseconds(context.clock.now(), OFFER_FRESHNESS_MS) },
     transaction,
   );
   return offer ? describeMallOffer(offer) : null;
-}
-
-async function updateWatches({ db }, watches, columns, transaction) {
-  const watchIds = watches.map((watch) => watch.id);
-  await db.PriceWatch.update(columns, { where: { id: watchIds }, transaction });
 }
 
 /** Checks the product's watches against its lowest price, and returns the alerts that it logged. */
 export async function checkWatches(context, productId, transaction) {
   const watches = await lockDueWatches(context, productId, transaction);
   if (watches.length === 0) return [];
-
   const price = watches[0].currentLowest;
-  const [firing, idle] = partition(watches, (watch) => shouldFireWatch(watch, price));
-  await updateWatches(context, idle, { lastCheckedPrice: price }, transaction);
-  if (firing.length === 0) return [];
+  const updateWatches = (userIds, columns) =>
+    context.db.PriceWatch.update(columns, { where: { productId, userId: userIds }, transaction });
+
+  const [firingWatches, otherWatches] = partition(watches, (watch) =>
+    shouldFireWatch(watch, price),
+  );
+  await updateWatches(getUserIds(otherWatches), { lastCheckedPrice: price });
+  if (firingWatches.length === 0) return [];
 
   const content = await describeSeller(context, { productId, price }, transaction);
   // The watches stay due, so they fire if a seller that is not silent offers the same price.
   if (!content) return [];
 
-  const columns = { lastCheckedPrice: price, lastNotifiedPrice: price };
-  await updateWatches(context, firing, columns, transaction);
-  const matches = firing.map((watch) => describeWatchMatch(watch, price));
-  return logAlerts(context, { content, matches }, transaction);
+  const matches = firingWatches.map((watch) => describeWatchMatch(watch, price));
+  const alerts = await logAlerts(context, { content, matches }, transaction);
+  await updateWatches(getUserIds(firingWatches), { lastCheckedPrice: price });
+  // A user who already had an alert for this deal was not notified of this price.
+  await updateWatches(getUserIds(alerts), { lastNotifiedPrice: price });
+  return alerts;
 }
 
 /** Finds the watches whose target an outlier price is under. They alert, but do not fire. */

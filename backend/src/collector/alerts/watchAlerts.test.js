@@ -57,14 +57,14 @@ describe("a mall's price", () => {
     assert.deepEqual(data, { url: `/products/${product.id}` });
   });
 
-  it('A1: that returns after a failed check sends no second alert', async () => {
+  it('that returns after selling out sends no second alert', async () => {
     await postMallPrice(context, product, { price: 95000 });
     await postMallPrice(context, product, { price: null, inStock: false });
     await postMallPrice(context, product, { price: 95000 });
     assert.deepEqual(await listAlertedPrices(), [95000]);
   });
 
-  it('A1: that returns after missed observations is neither an alert nor a drop', async () => {
+  it('A1: a price that returns after failed checks is neither an alert nor a drop', async () => {
     await postMallPrice(context, product, { price: 95000 });
     clock.advance({ days: 3 });
     await refreshDueProducts(context);
@@ -79,7 +79,7 @@ describe("a mall's price", () => {
     assert.deepEqual(await listAlertedPrices(), [95000, 94000]);
   });
 
-  it('P4: for used goods sends no alert', async () => {
+  it('P4: a used offer under the target sends no alert', async () => {
     await postMallPrice(context, product, { price: 70000, isUsed: true, mallName: '옥션' });
     assert.deepEqual(pushes, []);
   });
@@ -115,7 +115,7 @@ describe('a posted deal', () => {
   it('that is edited to a lower price sends no second push', async () => {
     await postDeal(context, { postId: '7', title: buildTitle('90,000원') });
     await postDeal(context, { postId: '7', title: buildTitle('85,000원') });
-    assert.equal(pushes.length, 1);
+    assert.deepEqual([pushes.length, await getLastNotifiedPrice()], [1, 90000]);
   });
 
   it('is not announced again when a mall shows the same price', async () => {
@@ -138,6 +138,11 @@ describe('a silent deal under the target', () => {
   it('does not fire the watch at a later check', async () => {
     await postMallPrice(context, product, { price: 100000 });
     assert.deepEqual([pushes.length, await getLastNotifiedPrice()], [0, null]);
+  });
+
+  it('is not announced through a stale offer at the same price', async () => {
+    await postMallPrice(context, product, { price: 90000, mallName: '옥션', daysAgo: 3 });
+    assert.deepEqual(pushes, []);
   });
 
   it('lets a new deal at the same price fire the watch', async () => {
