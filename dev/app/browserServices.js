@@ -6,5 +6,9 @@ import { FakePageViewer } from './FakePageViewer';
 export const browserServices = {
   PageViewer: FakePageViewer,
   openExternalUrl: () => showToast('휴대폰에서는 다른 앱으로 열려요.'),
+  shareSheet: {
+    shareText: async (message) => showToast(message),
+    shareView: async () => showToast('휴대폰에서는 이미지 공유 창이 열려요.'),
+  },
   SheetTextInput: TextInput,
 };

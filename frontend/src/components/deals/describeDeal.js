@@ -2,7 +2,9 @@ import { dealStrings } from '../../constants/strings/deals';
 import { formatDealPrice, formatShipping, formatUnitPrice } from '../../utils/formatPrice';
 import { joinWithCommas, joinWithDots } from '../../utils/joinText';
 
-function formatSource({ source, crossPostCount }) {
+const preventLineBreaks = (text) => text?.replaceAll(' ', '\u00A0');
+
+export function formatSource({ source, crossPostCount }) {
   return crossPostCount > 0 ? dealStrings.crossPosts(source.name, crossPostCount) : source.name;
 }
 
@@ -24,7 +26,7 @@ export function describeDeal(deal, age) {
   return {
     price,
     hasAmount: exactPrice !== null || /\d/.test(price),
-    details: joinWithDots(details),
+    details: joinWithDots(details.map(preventLineBreaks)),
     origin: joinWithDots(origin),
     accessibilityLabel: joinWithCommas([
       deal.name,

@@ -4,5 +4,7 @@ export const commonStrings = {
   close: '닫기',
   cancel: '취소',
   retry: '다시 시도',
+  showMore: (count) => `${count}개 더 보기`,
+  showLess: '접기',
   loading: '불러오는 중',
 };
