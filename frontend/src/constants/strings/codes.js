@@ -1,0 +1,17 @@
+export const codeStrings = {
+  subtitle: '매일 확인해요. 누르면 복사돼요',
+  kindLabel: '할인코드 종류',
+  kinds: { travel: '여행', overseas: '해외 쇼핑몰' },
+  copy: '복사',
+  copied: (code) => `${code} 코드를 복사했어요`,
+  copyFailed: '복사하지 못했어요. 다시 시도해 주세요.',
+  openSite: '사이트 열기',
+  expiresToday: '오늘까지',
+  expiresOn: (date) => `${date}까지`,
+  noExpiry: '기한 표시 없음',
+  checkedOn: (date, sourceName) => `${date} ${sourceName}에서 확인`,
+  expired: '만료',
+  emptyTitle: '지금 확인된 코드가 없어요',
+  emptyMessage: '매일 새 코드를 찾고 있어요.',
+  emptyAction: (kind) => `${kind} 코드 보기`,
+};

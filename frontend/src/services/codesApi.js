@@ -1,0 +1,5 @@
+import { api } from './apiClient';
+
+export function fetchCodes(kind) {
+  return api.get('/codes', { params: { kind } });
+}
