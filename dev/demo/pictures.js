@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { Router } from 'express';
+import { createRandom } from './random.js';
 
 // Fluent Emoji by Microsoft, under the MIT license.
 const { icons } = createRequire(import.meta.url)('@iconify-json/fluent-emoji-flat/icons.json');
@@ -10,7 +11,7 @@ const BACKGROUNDS = ['#FB7185', '#818CF8', '#FBBF24', '#38BDF8', '#C084FC', '#34
 export const getPictureUrl = (icon) => `${STORED_ORIGIN}/dev/pictures/${icon}.svg`;
 
 function renderPicture(icon) {
-  const background = BACKGROUNDS[icon.length % BACKGROUNDS.length];
+  const background = createRandom(icon).pickItem(BACKGROUNDS);
   return `<svg xmlns="http://www.w3.org/2000/svg" width="300" height="300" viewBox="-11 -11 54 54">
     <rect x="-11" y="-11" width="54" height="54" fill="${background}" fill-opacity="0.26"/>
     ${icons[icon].body}
