@@ -14,7 +14,7 @@ async function rematchWithProgress(context) {
   const before = await countLinks(context);
   const progressBar = createProgressBar('Matching', await countRematchRows(context));
   try {
-    for await (const rowCount of rematchDeals(context)) progressBar.increment(rowCount);
+    await rematchDeals(context, (rowCount) => progressBar.increment(rowCount));
     progressBar.update(progressBar.getTotal());
   } finally {
     progressBar.stop();

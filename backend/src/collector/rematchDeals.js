@@ -1,4 +1,4 @@
-import { isEqual, last, pick } from 'es-toolkit';
+import { isEqual, last, noop, pick } from 'es-toolkit';
 import { updateRows } from '../core/bulkWrites.js';
 import { lockCatalog } from '../core/locks.js';
 import { deriveDealFields } from '../deals/deriveDealFields.js';
@@ -76,20 +76,21 @@ function runBatch(context, rematchBatch, cursor) {
   });
 }
 
-/** Estimates the sum of what `rematchDeals` yields. */
+/** Estimates the sum of the counts that `rematchDeals` reports. */
 export async function countRematchRows({ db }) {
   return (await db.Product.count()) + (await db.Deal.count({ where: { productId: null } }));
 }
 
 /**
- * Parses and matches every stored deal again, and notifies nobody. Yields the number of products
- * or deals after each batch. A batch commits whole products, so stopping at any point is safe.
+ * Parses and matches every stored deal again, and notifies nobody. Calls `onProgress` with the
+ * number of products or deals in each batch. A batch commits whole products, so stopping at any
+ * point is safe.
  */
-export async function* rematchDeals(context) {
+export async function rematchDeals(context, onProgress = noop) {
   for (const { rematchBatch, firstCursor } of PASSES) {
     let batch = await runBatch(context, rematchBatch, firstCursor);
     while (batch.rowCount > 0) {
-      yield batch.rowCount;
+      onProgress(batch.rowCount);
       batch = await runBatch(context, rematchBatch, batch.nextCursor);
     }
   }

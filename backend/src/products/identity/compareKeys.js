@@ -53,6 +53,13 @@ const MATCH_RULES = [
     applies: ({ shared, added, specificity }) => specificity >= 4 && shared >= 8 && added === 1,
   },
   {
+    name: 'close price',
+    maxPriceRatio: 1.06,
+    requiresPrice: true,
+    applies: ({ shared, replaced, rare, specificity }) =>
+      rare.replaced === 0 && replaced <= shared / 3 && specificity >= (replaced === 0 ? 5 : 8),
+  },
+  {
     name: 'same price',
     maxPriceRatio: 1.02,
     requiresPrice: true,

@@ -1,10 +1,11 @@
 import { intersection, isEqual, isSubset } from 'es-toolkit';
 import { hasOtherModel } from './modelCodes.js';
-import { EXCLUSIVE_GROUPS } from './vocabulary/variants.js';
+import { CONSOLES, EXCLUSIVE_GROUPS } from './vocabulary/variants.js';
 import { measureCoverage } from './wordOverlap.js';
 import { isHangul } from './words.js';
 
 const MIN_BRAND_LENGTH = 3;
+const MIN_GAME_NAME_LENGTH = 4;
 
 /** True when each list has a value that the other lacks. */
 const diverge = (first, second) => !isSubset(first, second) && !isSubset(second, first);
@@ -79,6 +80,15 @@ function isOnlyAssortment(first, second) {
   return hasSecondFlavor || (first.itemCounts.length > 1 && !isSubset(second.kinds, first.kinds));
 }
 
+/** A game adds too little to a console's price for the price to tell a bundle from the console. */
+function hasExtraGame(first, second) {
+  if (!first.qualifiers.includes('console')) return false;
+  const listOtherWords = ({ rareWords }) =>
+    rareWords.filter((word) => !CONSOLES.includes(word) && /\D/.test(word));
+  const { extra } = measureCoverage(listOtherWords(first), second.words);
+  return listOtherWords(second).length === 0 && extra >= MIN_GAME_NAME_LENGTH;
+}
+
 const CONFLICT_CHECKS = Object.entries({
   amount: differInAmount,
   itemCounts: differInItemCounts,
@@ -92,6 +102,7 @@ const CONFLICT_CHECKS = Object.entries({
   choice: differInChoice,
   bundle: inEitherOrder(hasExtraPart),
   assortment: inEitherOrder(isOnlyAssortment),
+  game: inEitherOrder(hasExtraGame),
 });
 
 /** Returns the name of the first attribute in which two signatures disagree, or null. */

@@ -12,6 +12,7 @@ const OFFER_PATTERNS = [
 
 /** Signs and notations that are part of a name, rewritten as words. */
 const NOTATIONS = [
+  [/(?<=제로) (?=슈[거가]|칼로리|카페인|제로)/g, ''], // 제로 카페인
   [/1 ?\+\+/g, ' 투뿔 '], // 한우 1++
   [/(?<=[a-z]\d{2,4}) (?=[a-z](?: |$))/g, ''], // G304 X
   [/(?<=s\d\d)u\b/g, ' 울트라 '], // S26U

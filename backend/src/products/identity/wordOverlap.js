@@ -19,19 +19,22 @@ function countSharedSyllables(word, otherText) {
   return [...word].filter((syllable, index) => hasPairAt(index - 1) || hasPairAt(index)).length;
 }
 
-function isTransliterated(word, otherWords) {
-  const foreignWords = otherWords.filter((other) => isHangul(other) !== isHangul(word));
+/** Whether `word`, or the whole phrase in its script, is in `otherWords` in the other script. */
+function isTransliterated(word, words, otherWords) {
+  const isSameScript = (other) => isHangul(other) === isHangul(word);
+  const foreignWords = otherWords.filter((other) => !isSameScript(other));
   if (foreignWords.length === 0 || /\d/.test(word)) return false;
-  const consonants = extractConsonants(word);
-  return (
-    consonants.length >= MIN_CONSONANT_COUNT &&
-    [...foreignWords, foreignWords.join('')].some(
-      (other) => extractConsonants(other) === consonants,
-    )
-  );
+
+  const foreignConsonants = [...foreignWords, foreignWords.join('')].map(extractConsonants);
+  return [word, words.filter(isSameScript).join('')]
+    .map(extractConsonants)
+    .some(
+      (consonants) =>
+        consonants.length >= MIN_CONSONANT_COUNT && foreignConsonants.includes(consonants),
+    );
 }
 
-function measureSharedPart(word, otherWords) {
+function measureSharedPart(word, words, otherWords) {
   // One or two letters occur inside too many unrelated words.
   if (/^[a-z]{1,2}$/.test(word))
     return otherWords.some((other) => other.split(/\d+/).includes(word)) ? 1 : 0;
@@ -39,7 +42,7 @@ function measureSharedPart(word, otherWords) {
   const otherText = otherWords.join('');
   if (otherText.includes(word)) return measureWord(word);
   const syllableCount = isHangul(word) ? countSharedSyllables(word, otherText) : 0;
-  return syllableCount === 0 && isTransliterated(word, otherWords)
+  return syllableCount === 0 && isTransliterated(word, words, otherWords)
     ? measureWord(word)
     : syllableCount;
 }
@@ -47,6 +50,6 @@ function measureSharedPart(word, otherWords) {
 /** Measures how much of `words` is in `otherWords`, in any order and spacing, in syllables. */
 export function measureCoverage(words, otherWords) {
   const distinctWords = uniq(words);
-  const shared = sumBy(distinctWords, (word) => measureSharedPart(word, otherWords));
+  const shared = sumBy(distinctWords, (word) => measureSharedPart(word, words, otherWords));
   return { shared, extra: sumBy(distinctWords, measureWord) - shared };
 }

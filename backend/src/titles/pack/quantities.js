@@ -19,8 +19,9 @@ const UNIT = [...Object.keys(SIZE_UNITS), ...COUNT_KINDS.keys()]
 const NUMBER = String.raw`\d{1,5}(?:\.\d{1,3})?`;
 // A digit that follows a Latin letter belongs to a model code, unless the letter ends a unit.
 const NUMBER_START = String.raw`(?:(?<![a-z\d]|\d\.|[a-z]-)|(?<=\d(?:k?g|m?l|p|t|ea)))`;
-// A unit ends its word, or is followed by a multiplier or a suffix such as "씩".
-const UNIT_END = String.raw`(?:(?<=[a-z])(?![a-z])|(?![a-z가-힣])|(?=x\s*\d|씩|총|외|내외|세트|묶음|구성|짜리|골라))`;
+// A unit ends its word, or is followed by a multiplier or a suffix such as "씩". The "g" of
+// "27g2" does not.
+const UNIT_END = String.raw`(?:(?<=[a-z])(?![a-z]|\d{1,2}(?:[ )]|$))|(?<![a-z])(?![a-z가-힣])|(?=x\s*\d|씩|총|외|내외|세트|묶음|구성|짜리|골라))`;
 
 const QUANTITY_PATTERN = new RegExp(
   String.raw`(?:(?<![가-힣])(?<scope>각|합|개당|팩당)\s*|(?<total>총)\s*)?` +

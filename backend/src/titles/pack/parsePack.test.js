@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import fc from 'fast-check';
+import { parsePack } from './parsePack.js';
+
+const grams = (unitSize, count) => ({ unit: 'g', unitSize, count });
+const milliliters = (unitSize, count) => ({ unit: 'ml', unitSize, count });
+const pieces = (count) => ({ unit: 'piece', unitSize: null, count });
+
+const PACK_CASES = [
+  ['a size and a count', '보리차 500ml 20병', milliliters(500, 20)],
+  ['a multiplication sign', '보리차 1.5L×12', milliliters(1500, 12)],
+  ['a multiplier with no spaces', '두유 190mlx48팩', milliliters(190, 48)],
+  ['a size and a count run together', '제육볶음 300g5팩', grams(300, 5)],
+  ['a count before the size', '딸기잼, 3개, 280g', grams(280, 3)],
+  ['a size alone', '현미 1,500g', grams(1500, 1)],
+  ['a unit in Hangul', '고구마 3키로', grams(3000, 1)],
+  ['a two-level count', '화장지 30롤 2팩', pieces(60)],
+  ['two equal levels', '마스크 10개입 10팩', pieces(100)],
+  ['a count inside one box', '식혜 238ml 1박스 (24입)', milliliters(238, 24)],
+  ['a total after its boxes', '식혜 238ml 2박스 48캔', milliliters(238, 48)],
+  ['boxes after the total', '식혜 238ml 48캔 (2박스)', milliliters(238, 48)],
+  ['a total before its factors', '라면 120g, 15개, (5개입 X 3팩)', grams(120, 15)],
+  ['a total before its terms', '라면 120g 20입 (매운맛 15입 + 5입)', grams(120, 20)],
+  ['a stated total', '사이다 190ml 30입 2박스 (총 60캔)', milliliters(190, 60)],
+  ['a stated total of packages', '미용티슈 200매 3입 2팩 총 6개', pieces(1200)],
+  ['a stated total size', '목살 4팩 (총 2kg)', grams(500, 4)],
+  ['a rounded total size', '떡갈비 170g 6팩 (총 1kg)', grams(170, 6)],
+  ['an unmarked total size', '닭갈비 500g 4팩 2kg', grams(500, 4)],
+  ['N+N', '치약 120g 2+1', grams(120, 3)],
+  ['N+N with its sum', '떡볶이 400g 1+1 2팩', grams(400, 2)],
+  ['N+N before the name', '1+1 반바지 2장', pieces(2)],
+  ['N+N of multipacks', '커피믹스 100개입 1+1', pieces(200)],
+  ['a sum of sizes', '주물럭 600g+600g', grams(600, 2)],
+  ['a sum of counts', '두유 190ml 24팩+24팩', milliliters(190, 48)],
+  ['a bundle of one size', '콜라 355ml 24캔 + 사이다 355ml 12캔', milliliters(355, 36)],
+  ['a bundle without count words', '참치 100gx6+100gx4', grams(100, 10)],
+  ['a gift', '샴푸 500ml 3개 + 린스 500ml 1개 증정', milliliters(500, 3)],
+  ['a gift in parentheses', '곱창전골 1kg 2팩 (우동사리 2개 증정)', grams(1000, 2)],
+  ['an unmarked sample', '가글 750ml 4개 + 100ml', milliliters(750, 4)],
+  ['other products after 외', '우유 200ml 24팩 외 두유 1L', milliliters(200, 24)],
+  ['a pack after 외', '우유 외 3종 200ml 24팩', milliliters(200, 24)],
+  ['a count that describes a weight', '활전복 1kg 10-12미', grams(1000, 1)],
+  ['a count that describes a package', '초코과자 12개입 468g x 2개', grams(468, 2)],
+  ['a beef grade', '한우 1++ 등심 600g', grams(600, 1)],
+  ['a fabric weight', '물티슈 70g 100매 10팩', pieces(1000)],
+  ['a nutrient', '단백질 20g 드링크 250ml 18팩', milliliters(250, 18)],
+  ['a purchase condition', '맥주 500ml 6캔 (2개 구매시)', milliliters(500, 6)],
+  ['containers by the piece', '밀폐용기 500ml 4개', pieces(4)],
+  ['a consumable named after an appliance', '세탁기 클리너 450ml 3개', milliliters(450, 3)],
+];
+
+const NO_PACK_CASES = [
+  ['no quantity', '기계식 키보드'],
+  ['a single piece', '샤워기 헤드 1개'],
+  ['a model code', '모니터 27G2 XG270L'],
+  ['storage', '태블릿 8+256G'],
+  ['a network generation', '갤럭시 A36 5G'],
+  ['a capacity', '인버터 제습기 18L'],
+  ['a range of weights', '수박 7~8kg'],
+  ['a choice of sizes', '감자 3kg/5kg'],
+  ['a bundle of two sizes', '콜라 210ml 30캔 + 355ml 24캔'],
+  ['a bundle of different things', '면도기 1개 + 면도날 8개'],
+  ['a weight that may be of all pieces', '쿠키 300g 20p'],
+  ['an impossible total', '커피믹스 1.2kg 100개입'],
+];
+
+describe('parsePack', () => {
+  for (const [form, name, expected] of PACK_CASES) {
+    it(`parses ${form}`, () => assert.deepEqual(parsePack(name), expected));
+  }
+
+  for (const [form, name] of NO_PACK_CASES) {
+    it(`returns null for ${form}`, () => assert.equal(parsePack(name), null));
+  }
+
+  it('returns null or a positive pack for any text', () => {
+    const fragment = fc.constantFrom(
+      ...'0 1 24 99999 . , + x * ~ ( ) 총 외 증정 g kg ml 개 입 매 박스 미'.split(' '),
+      ' ',
+    );
+    const text = fc.string({
+      unit: fc.oneof(fragment, fragment, fc.string({ unit: 'binary' })),
+      maxLength: 30,
+    });
+    const isValid = (pack) =>
+      pack === null ||
+      (Number.isSafeInteger(pack.count) && pack.count > 0 && (pack.unitSize ?? 1) > 0);
+
+    fc.assert(
+      fc.property(text, (name) => isValid(parsePack(name))),
+      { seed: 1, numRuns: 5000 },
+    );
+  });
+});
