@@ -1,13 +1,10 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from './useBottomInset';
 import { useTheme } from './useTheme';
 
 /** The style of scrolling content: a readable width, padded past the tab bar or the home bar. */
 export function useContentStyle() {
   const { spacing, sizes } = useTheme();
-  const insets = useSafeAreaInsets();
-  const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const bottomInset = useBottomInset();
 
   return {
     flexGrow: 1,

@@ -1,12 +1,33 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { AppText } from '../components/base/AppText';
 import { Icon } from '../components/base/Icon';
 import { Touchable } from '../components/controls/Touchable';
 import { createThemedStyles, useTheme } from '../hooks/useTheme';
 
 const MAX_LABEL_SCALE = 1.2;
+
+/** Fades out the content that scrolls past the bar, which would show as clipped text below it. */
+function PageFade() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="pageFade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.page} stopOpacity={0} />
+            <Stop offset="0.7" stopColor={colors.page} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#pageFade)" />
+      </Svg>
+    </View>
+  );
+}
 
 function TabButton({ title, icon, isActive, onPress }) {
   const styles = useStyles();
@@ -48,6 +69,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }) {
       onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
+      <PageFade />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
           <TabButton
@@ -72,6 +94,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bar: {
     flexDirection: 'row',
     width: '100%',

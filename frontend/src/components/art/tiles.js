@@ -48,7 +48,7 @@ const VARIANT_TILES = {
     {
       Drawing: Drinks,
       hue: 'red',
-      pattern: /콜라|펩시|사이다|음료|주스|에이드|스파클링|ml.*(캔|펫|페트)/i,
+      pattern: /콜라|펩시|사이다|음료|주스|에이드|스파클링|ml.*\d[캔펫페병개입팩]/i,
     },
     {
       Drawing: Fish,

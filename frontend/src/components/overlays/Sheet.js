@@ -1,4 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,8 +39,10 @@ export function Sheet({ isOpen, onClose, title, children }) {
   const { spacing, sizes } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const modalProps = useModalControl(Boolean(isOpen), onClose);
-  useHardwareBack(isOpen, onClose);
+  // A sheet is drawn above the navigator, so it would otherwise cover a screen pushed meanwhile.
+  const isVisible = useIsFocused() && Boolean(isOpen);
+  const modalProps = useModalControl(isVisible, onClose);
+  useHardwareBack(isVisible, onClose);
 
   return (
     <BottomSheetModal
