@@ -59,5 +59,5 @@ export function buildTestPricing({ deals = [], offers = [] }) {
 export function buildDealPricing(fields, { deals = [], offers } = {}) {
   const deal = buildDeal(fields);
   const pricing = buildTestPricing({ deals: [...deals, deal], offers });
-  return { pricing, listing: pricing.dealListings.find((listing) => listing.deal === deal) };
+  return { pricing, listing: pricing.dealListings.find((listing) => listing.deal.id === deal.id) };
 }

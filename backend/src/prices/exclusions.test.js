@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { buildDailyOffer, buildDealPricing } from '../../test/pricing.js';
+import { buildDailyOffer, buildDeal, buildDealPricing } from '../../test/pricing.js';
 
 const EXCLUDED_DEALS = {
   card: { price: 45_000, priceCondition: 'card' },
@@ -23,4 +23,15 @@ describe('price exclusions', () => {
       assert.equal(pricing.lowestSeller.price, 50_000);
     });
   }
+
+  it('applies a condition that only a cross-post states', () => {
+    const fields = { price: 45_000, crossPostGroupId: 'group' };
+    const deals = [buildDeal({ ...fields, priceCondition: 'membership' })];
+    assert.equal(buildDealPricing(fields, { deals }).listing.exclusion, 'membership');
+  });
+
+  it('does not apply the condition of an unrelated deal', () => {
+    const deals = [buildDeal({ price: 45_000, priceCondition: 'membership' })];
+    assert.equal(buildDealPricing({ price: 45_000 }, { deals }).listing.exclusion, null);
+  });
 });

@@ -2,7 +2,7 @@ import { formatWon } from '@salgak/common/money';
 import { josa } from 'es-hangul';
 import { findLowest, listEarlierSamples } from '../prices/history.js';
 import { getLowBadge } from '../prices/lowBadge.js';
-import { getUsualPrice } from './usualPrice.js';
+import { compareWithUsualPrice } from './usualPrice.js';
 
 const CHEAPER = { final: '싸요', beforeBenefit: '싸고', beforeDrawback: '싸지만' };
 const EQUAL = { final: '같아요', beforeBenefit: '같고', beforeDrawback: '같지만' };
@@ -19,7 +19,8 @@ function findReferenceLow(history, { price, sample }) {
   if (!sample || price > history.yearLow.price) return { low: history.yearLow, name: '최저가' };
   const earlierSamples = listEarlierSamples(history, sample);
   const low = findLowest(earlierSamples.filter(({ day }) => day >= history.yearStartDay));
-  return { low, name: '이전 최저가' };
+  const isFlatSinceStart = !low && price === history.series.getMedianPrice();
+  return { low: isFlatSinceStart ? sample : low, name: '이전 최저가' };
 }
 
 function describeDifference(history, { level, listing: { price, sample } }, low) {
@@ -27,9 +28,9 @@ function describeDifference(history, { level, listing: { price, sample } }, low)
   if (price < low.price) return { predicate: CHEAPER, amount };
   if (price === low.price) {
     // A price that never moves equals its low, but is no bargain.
-    const usual = getUsualPrice(history);
-    const isUsual = price === usual.price && !getLowBadge(history, sample);
-    return { predicate: EQUAL, amount: '', label: isUsual ? usual.label : undefined };
+    const { usualPrice, label } = compareWithUsualPrice(history, price);
+    const isUsual = price === usualPrice && !getLowBadge(history, sample);
+    return { predicate: EQUAL, amount: '', label: isUsual ? label : undefined };
   }
   if (level === 'good') return { predicate: CLOSE, amount };
   const percent = Math.round(((price - low.price) * 100) / low.price);

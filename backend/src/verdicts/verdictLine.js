@@ -8,6 +8,7 @@ import {
   getStaleDayCount,
 } from './caveats.js';
 import { compareWithLow } from './priceComparison.js';
+import { compareWithUsualPrice } from './usualPrice.js';
 
 const MAX_LINE_LENGTH = 60;
 const PRAISED_MIN_REACTION = 0.3;
@@ -37,17 +38,30 @@ function describeAge(pricing, listing) {
   return dayCount && `${dayCount}일 전 가격이에요`;
 }
 
+/** One exceptional low makes every later price a `wait`, even a better one than usual. */
+function describeSavingOnUsualPrice({ history }, { level, listing: { price } }) {
+  if (level !== 'wait' || price <= history.yearLow.price) return null;
+  const { usualPrice, gapPercent, label } = compareWithUsualPrice(history, price);
+  return price < usualPrice && gapPercent > 0 ? `${label}보다는 ${gapPercent}% 싸요` : null;
+}
+
+function selectCaveat(pricing, assessment) {
+  const { listing } = assessment;
+  return (
+    describeCheaperSeller(pricing, listing) ??
+    describeAge(pricing, listing) ??
+    describeLowerConditionalPrice(pricing, listing) ??
+    describeSavingOnUsualPrice(pricing, assessment)
+  );
+}
+
 /** Gives the reason for a verdict in the fullest wording that fits in 60 characters. */
 export function buildVerdictLine(pricing, assessment) {
-  const { listing } = assessment;
   const comparison = compareWithLow(pricing.history, assessment);
   const { phrase, shortPhrase, predicate } = comparison;
   const prefix = buildPrefix(assessment);
   const ending = buildEnding(comparison, assessment);
-  const caveat =
-    describeCheaperSeller(pricing, listing) ??
-    describeAge(pricing, listing) ??
-    describeLowerConditionalPrice(pricing, listing);
+  const caveat = selectCaveat(pricing, assessment);
 
   const joinLine = (words, nextSentence) =>
     compact([compact(words).join(' '), nextSentence]).join('. ');

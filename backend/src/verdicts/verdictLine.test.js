@@ -24,7 +24,24 @@ describe('buildVerdictLine', () => {
   });
 
   it('gives the percentage over the low', () => {
-    assert.equal(buildLine({ price: 60_000 }), '최저가 50,000원보다 20% 비싸요');
+    assert.equal(buildLine({ price: 65_000 }), '최저가 50,000원보다 30% 비싸요');
+  });
+
+  it('says when a price far over the low is still better than usual', () => {
+    assert.equal(
+      buildLine({ price: 60_000 }),
+      '최저가 50,000원보다 20% 비싸요. 평소 가격보다는 8% 싸요',
+    );
+  });
+
+  it('does not call the first of equal prices the cheapest', () => {
+    const deals = ['옥션', '쿠팡', 'SSG', '11번가'].map((mallName) =>
+      buildDeal({ price: 50_000, mallName }),
+    );
+    assert.equal(
+      buildLine({ price: 50_000, ago: { hours: 1 } }, { deals, offers: [] }),
+      '평소 핫딜가 50,000원과 같아요',
+    );
   });
 
   it('does not present a price that never moves as a low', () => {

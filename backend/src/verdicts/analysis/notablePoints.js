@@ -3,19 +3,17 @@ import { daysInWeek } from 'date-fns/constants';
 import { compact, maxBy, uniqBy } from 'es-toolkit';
 import { toDayNumber } from '../../prices/dayNumbers.js';
 import { getPostGroupId } from '../../prices/pricing.js';
-import { getUsualPrice } from '../usualPrice.js';
+import { compareWithUsualPrice } from '../usualPrice.js';
 
-const MIN_NOTABLE_PERCENT = 3;
 const MIN_RECURRING_DAY_COUNT = 3;
 const DAYS_IN_MONTH = 30;
 
 function describeUsualPriceGap({ pricing, listing, level }) {
   if (!level) return null;
-  const usual = getUsualPrice(pricing.history);
-  const percent = Math.round((Math.abs(listing.price - usual.price) * 100) / usual.price);
-  if (percent < MIN_NOTABLE_PERCENT) return null;
-  const predicate = listing.price < usual.price ? '싸요' : '비싸요';
-  return `${usual.label} ${formatWon(Math.round(usual.price))}보다 ${percent}% ${predicate}`;
+  const { usualPrice, gapPercent, label } = compareWithUsualPrice(pricing.history, listing.price);
+  if (gapPercent === 0) return null;
+  const predicate = listing.price < usualPrice ? '싸요' : '비싸요';
+  return `${label} ${formatWon(Math.round(usualPrice))}보다 ${gapPercent}% ${predicate}`;
 }
 
 function describePriceRange({ history: { yearPoints, yearLow }, now }) {
