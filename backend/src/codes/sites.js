@@ -1,4 +1,4 @@
-import { parseHttpUrl } from '../malls/links/urls.js';
+import { isInDomain, parseHttpUrl } from '../malls/links/urls.js';
 
 const TRAVEL_SITES = [
   ['아고다|agoda', 'https://www.agoda.com/ko-kr/'],
@@ -46,6 +46,6 @@ export function findSiteByName(name) {
 }
 
 export function findSiteByUrl(text) {
-  const hostname = parseHttpUrl(text)?.hostname ?? '';
-  return SITES.find((site) => `.${hostname}`.endsWith(`.${site.domain}`));
+  const url = parseHttpUrl(text);
+  return url ? SITES.find((site) => isInDomain(url, site.domain)) : undefined;
 }

@@ -22,9 +22,11 @@ const ENDED_PATTERN =
 function loadContent({ body, charset }) {
   const $ = loadHtml(body, charset);
   $('script, style, noscript, template, nav, body > header, body > footer').remove();
-  $(`${HEADING_SELECTOR}, ${BLOCK_SELECTOR}`).before('\n').after('\n');
-  $('dt').before('\n');
-  $('dd, td, th').before(' ');
+  // Given a string instead of a node, cheerio would parse it again for every element.
+  const createText = (text) => $.parseHTML(text);
+  $(`${HEADING_SELECTOR}, ${BLOCK_SELECTOR}`).before(createText('\n')).after(createText('\n'));
+  $('dt').before(createText('\n'));
+  $('dd, td, th').before(createText(' '));
   return $('body');
 }
 

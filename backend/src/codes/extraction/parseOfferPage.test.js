@@ -40,6 +40,11 @@ describe('parseOfferPage', () => {
     });
   }
 
+  it('parses a page with a thousand blocks', () => {
+    const { offers } = parseHtml(`${'<div>메뉴</div>'.repeat(1000)}<p>8% 할인 코드: JAPAN8</p>`);
+    assert.equal(offers[0].code, 'JAPAN8');
+  });
+
   it('includes links but not scripts in the search text', () => {
     const { searchText } = parseHtml(
       `${NOTICE}<a href="/cart?pcode=LINK10">담기</a><script>old = 'STALE10'</script>`,
