@@ -45,7 +45,7 @@ export function createFetcher(context, transport, overrides = {}) {
   }
 
   function fetchRobots(robotsUrl, hasPriority) {
-    const options = { ...defaults, hasPriority, maxBytes: MEBIBYTE };
+    const options = { ...defaults, hasPriority };
     const consume = (response) => bufferPage(response, { now: clock.now() });
     return followRedirects(robotsUrl, (url) => sendPaced(url, options, consume));
   }

@@ -14,6 +14,18 @@ describe('loadHtml', () => {
     assert.equal(loadHtml(CP949_BYTES, 'EUC-KR').text(), '똠얌꿍');
   });
 
+  it('returns an empty document for nesting over the depth limit', () => {
+    assert.equal(loadHtml(Buffer.from('<div>a'.repeat(100_000))).text(), '');
+  });
+
+  it('returns an empty document for an element with too many children', () => {
+    assert.equal(loadHtml(Buffer.from('a<br>'.repeat(100_000))).text(), '');
+  });
+
+  it('does not count closed elements toward the depth', () => {
+    assert.equal(loadHtml(Buffer.from('<p><b>a<i>b</b></i>'.repeat(1000)))('p').length, 1000);
+  });
+
   it('decodes a page that declares no charset as UTF-8', () => {
     assert.equal(loadHtml(Buffer.from('똠얌꿍')).text(), '똠얌꿍');
   });

@@ -10,7 +10,10 @@ const site = await setUpStubSite();
 
 // Every URL and every resolved address in these requests is the test's own server.
 const publicTransport = createPublicTransport({
-  resolveHost: async () => [{ address: '127.0.0.1', family: 4 }],
+  async resolveHost(hostname) {
+    assert.match(hostname, /\.example$/);
+    return [{ address: '127.0.0.1', family: 4 }];
+  },
 });
 after(() => publicTransport.close());
 

@@ -5,13 +5,14 @@ import { FetchError } from './fetchError.js';
 export const CRAWLER_NAME = 'SalgakBot';
 
 const ROBOTS_TTL_MS = millisecondsInDay;
+const MAX_ROBOTS_BYTES = 512 * 1024;
 const NO_RULES = Buffer.alloc(0);
 
 // RFC 9309: a 4xx answer means that there are no rules, and any other failure forbids crawling.
 async function downloadRobots(robotsUrl, fetchPage) {
   try {
     const { status, body } = await fetchPage(robotsUrl);
-    return status === 200 ? body : NO_RULES;
+    return status === 200 ? body.subarray(0, MAX_ROBOTS_BYTES) : NO_RULES;
   } catch (error) {
     const isPlainForbidden =
       error instanceof FetchError && error.status === 403 && error.retryAfterMs === undefined;
