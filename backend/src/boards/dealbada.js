@@ -1,5 +1,5 @@
-import { unwrapLink } from '../malls/links/unwrapLink.js';
-import { getLinkTarget } from './fields/links.js';
+import { getLinkTarget, parseShopUrl } from './fields/links.js';
+import { hasMissingPostAlert } from './fields/notices.js';
 import { getCount, getText, getTextWithout, getVotePair, splitSelection } from './fields/text.js';
 import { isTruncated } from './fields/titles.js';
 
@@ -38,7 +38,7 @@ function parseRow(row) {
 function findShopUrl($) {
   const link = $('#bo_v_link a, a[href*="/bbs/link.php"]').first();
   const shownUrl = getText(link)?.match(/https?:\/\/\S+/)?.[0];
-  return shownUrl && !isTruncated(shownUrl) ? unwrapLink(shownUrl) : getLinkTarget(link);
+  return shownUrl && !isTruncated(shownUrl) ? parseShopUrl(shownUrl) : getLinkTarget(link);
 }
 
 // These selectors follow Gnuboard 5's default skin. No saved post page confirms them.
@@ -62,6 +62,5 @@ export const dealbada = {
   rowSelector: '#bo_list tbody tr:not(.bo_notice)',
   parseRow,
   parsePost,
-  isDeletedPage: ($, status) =>
-    status === 200 && $('script').text().includes('글이 존재하지 않습니다'),
+  isDeletedPage: ($, status) => status === 200 && hasMissingPostAlert($),
 };

@@ -69,6 +69,11 @@ describe('parsePostPage', () => {
     assert.equal(shopUrl, 'https://www.11st.co.kr/products/7654321');
   });
 
+  it('drops a shop link that leads to another community', () => {
+    const post = parsePost('ruliweb', { shopUrl: 'https://www.fmkorea.com/123' });
+    assert.equal(post.shopUrl, undefined);
+  });
+
   it('drops a shop link that is not http(s)', () => {
     assert.equal(parsePost('clien', { shopUrl: 'javascript:alert(1)' }).shopUrl, undefined);
   });
@@ -96,6 +101,13 @@ describe('parsePostPage', () => {
     const html = '<div class="error2">선택하신 게시물이 존재하지 않습니다(1)</div>';
     assert.deepEqual(parseHtml('ppomppu', html, 200), { status: 'deleted' });
     assert.equal(parseHtml('ppomppu', html, 403), null);
+  });
+
+  it('does not take an alert about a missing comment for a deletion', () => {
+    assert.equal(
+      parseHtml('quasarzone', '<script>alert("댓글이 존재하지 않습니다")</script>'),
+      null,
+    );
   });
 
   it('does not take a challenge page with status 404 for a deletion', () => {

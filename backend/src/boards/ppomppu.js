@@ -1,18 +1,10 @@
 import { z } from 'zod';
-import { parseJson } from './fields/json.js';
+import { findScriptValue } from '../malls/pages/pageData.js';
 import { getLinkTarget } from './fields/links.js';
-import {
-  getCount,
-  getText,
-  getTextWithout,
-  getVotePair,
-  loadFragment,
-  splitSelection,
-} from './fields/text.js';
+import { getCount, getText, getTextWithout, getVotePair, loadFragment } from './fields/text.js';
 
 const BASE_URL = 'https://www.ppomppu.co.kr/zboard/';
 const LIST_URL = `${BASE_URL}zboard.php?id=ppomppu`;
-const COMMENT_DATA_ASSIGNMENT = /initialCommentData\s*=\s*(\{.*\})/;
 
 const commentSchema = z.object({
   memo: z.string().catch(''),
@@ -43,10 +35,8 @@ function parseRow(row) {
 const flattenComment = (comment) => [comment.memo, ...comment.sub_cmt.flatMap(flattenComment)];
 
 function findComments($) {
-  const json = splitSelection($('script'))
-    .map((script) => script.text().match(COMMENT_DATA_ASSIGNMENT)?.[1])
-    .find(Boolean);
-  return parseJson(json, commentDataSchema)?.comments.flatMap(flattenComment).map(loadFragment);
+  const { data } = commentDataSchema.safeParse(findScriptValue($, 'initialCommentData'));
+  return data?.comments.flatMap(flattenComment).map(loadFragment);
 }
 
 function parsePost($) {

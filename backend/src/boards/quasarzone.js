@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { unwrapLink } from '../malls/links/unwrapLink.js';
-import { findJsonLdNode, parseJson } from './fields/json.js';
+import { parseLiteral } from '../malls/pages/pageData.js';
+import { findJsonLdNode } from './fields/jsonLd.js';
+import { parseShopUrl } from './fields/links.js';
+import { hasMissingPostAlert } from './fields/notices.js';
 import { findLabeledCell } from './fields/tables.js';
 import { getCount, getText, getTextWithout, loadFragment } from './fields/text.js';
 
@@ -39,7 +41,7 @@ function parseRow(row) {
 
 function decodeShopLink(href) {
   const base64 = href?.match(/goToLink\(['"]([^'"]+)['"]/)?.[1];
-  return unwrapLink(base64 ? Buffer.from(base64, 'base64').toString() : href);
+  return parseShopUrl(base64 ? Buffer.from(base64, 'base64').toString() : href);
 }
 
 function parsePost($) {
@@ -54,7 +56,7 @@ function parsePost($) {
     time: posting.datePublished ?? getText($('.util-area .date')),
     isEnded: heading.find('.label.done').length > 0,
     body: bodySource.length > 0 ? loadFragment(bodySource.text()) : $('.view-content'),
-    shopUrl: tableLink ?? unwrapLink(offers?.url),
+    shopUrl: tableLink ?? parseShopUrl(offers?.url),
     upvotes: getCount($('#boardGoodCount')),
     boardPrice: getText(findLabeledCell(table, '가격')),
     boardMall: getText(findLabeledCell(table, '판매처')),
@@ -64,8 +66,8 @@ function parsePost($) {
 }
 
 function parseCommentResponse(text) {
-  const comments = parseJson(text, commentResponseSchema)?.comm_list.comments.data;
-  return comments?.map(({ content }) => loadFragment(content));
+  const response = commentResponseSchema.safeParse(parseLiteral(text)).data;
+  return response?.comm_list.comments.data.map(({ content }) => loadFragment(content));
 }
 
 /** @type {import('./index.js').Board} */
@@ -75,8 +77,7 @@ export const quasarzone = {
   rowSelector: '.v2-list-row--hotdeal:not(.v2-partner-row, .v2-notice-row)',
   parseRow,
   parsePost,
-  isDeletedPage: ($, status) =>
-    status === 200 && $('script').text().includes('글이 존재하지 않습니다'),
+  isDeletedPage: ($, status) => status === 200 && hasMissingPostAlert($),
   commentApi: {
     buildUrl: (postId) =>
       `${ORIGIN}/comments/qb_saleinfo/getComment?boardName=qb_saleinfo&writeId=${postId}&page=1&order=old`,

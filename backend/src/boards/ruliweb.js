@@ -1,4 +1,4 @@
-import { findJsonLdNode } from './fields/json.js';
+import { findJsonLdNode } from './fields/jsonLd.js';
 import { getLinkTarget } from './fields/links.js';
 import { getCount, getText, getTextWithout, splitSelection } from './fields/text.js';
 

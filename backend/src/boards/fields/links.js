@@ -1,10 +1,21 @@
 import { identifyMallItem } from '../../malls/links/identifyMallItem.js';
 import { isShortLink } from '../../malls/links/isShortLink.js';
 import { unwrapLink } from '../../malls/links/unwrapLink.js';
-import { parseHttpUrl } from '../../malls/links/urls.js';
+import { isInDomain, parseHttpUrl } from '../../malls/links/urls.js';
 import { splitSelection } from './text.js';
 
 const PLACEHOLDER_PATH = /no_?(image|img|face)|\/(emoticons?|icons?)\/|\/$/i;
+const COMMUNITY_DOMAINS = [
+  'ppomppu.co.kr',
+  'ruliweb.com',
+  'clien.net',
+  'quasarzone.com',
+  'arca.live',
+  'eomisae.co.kr',
+  'dealbada.com',
+  'fmkorea.com',
+  'coolenjoy.net',
+];
 const IMAGE_PATH = /\.(avif|gif|jpe?g|png|webp)(\?|$)/i;
 
 /** Returns an image URL that the app can load later, or undefined if `source` is not one. */
@@ -18,9 +29,16 @@ export function parseImageUrl(source, baseUrl) {
   return url.href;
 }
 
-/** Returns the unwrapped target of the first link in `selection`. */
+/** Unwraps `link`. Returns undefined if it is invalid or only credits another community's post. */
+export function parseShopUrl(link) {
+  const url = unwrapLink(link);
+  if (!url) return undefined;
+  const isCommunityUrl = COMMUNITY_DOMAINS.some((domain) => isInDomain(new URL(url), domain));
+  return isCommunityUrl && !isShortLink(url) ? undefined : url;
+}
+
 export function getLinkTarget(selection) {
-  return unwrapLink(selection.attr('href')) ?? undefined;
+  return parseShopUrl(selection.attr('href'));
 }
 
 function isShopLink(url) {

@@ -1,7 +1,8 @@
-import { load } from 'cheerio';
+import { loadHtml } from '../../core/http/loadHtml.js';
 import { cleanText } from '../../core/text.js';
 
 const MAX_COUNT = 10_000_000;
+const LINE_BREAKING_TAGS = new Set(['br', 'p', 'div', 'li', 'tr']);
 const COUNT_MULTIPLIERS = { k: 1000, 천: 1000, 만: 10_000, m: 1_000_000 };
 
 /** Returns the text of the first element as one line, or undefined if there is none. */
@@ -16,13 +17,18 @@ export function getTextWithout(selection, selector) {
   return getText(copy);
 }
 
+function renderNode(node) {
+  if (node.type === 'text') return node.data;
+  // Scripts, styles and comments have types of their own.
+  if (node.type !== 'tag') return '';
+  const text = node.children.map(renderNode).join('');
+  return LINE_BREAKING_TAGS.has(node.name) ? `\n${text}\n` : text;
+}
+
 /** Returns the text of the first element, with a line for each paragraph or line break. */
 export function getMultilineText(selection) {
-  const copy = selection.first().clone();
-  copy.find('script, style').remove();
-  copy.find('br').replaceWith('\n');
-  copy.find('p, div, li, tr').prepend('\n').append('\n');
-  return copy.text().split('\n').map(cleanText).filter(Boolean).join('\n');
+  const text = selection.length > 0 ? renderNode(selection[0]) : '';
+  return text.split('\n').map(cleanText).filter(Boolean).join('\n');
 }
 
 /** Returns each element of `selection` as a selection of its own. */
@@ -32,7 +38,7 @@ export function splitSelection(selection) {
 
 /** Parses HTML that a page carries as a string, and returns it as one element. */
 export function loadFragment(html) {
-  return load(html)('body');
+  return loadHtml(Buffer.from(html), 'utf-8')('body');
 }
 
 /** Parses the first number in `text`, such as `(12)`, `1,204` or `2.9천`, as a count. */
