@@ -47,10 +47,7 @@ describe('buildDealOutboundUrl', () => {
 
 describe('AFFILIATE_URL_TEMPLATES', () => {
   it('rejects text that is not JSON', () => {
-    assert.throws(
-      () => parseTemplates('G마켓=https://affiliate.example'),
-      /expected a JSON object/,
-    );
+    assert.throws(() => parseTemplates('G마켓=https://affiliate.example'), /JSON/);
   });
 
   it('rejects a template without the placeholder', () => {

@@ -53,6 +53,13 @@ describe('getLowBadge', () => {
     assert.equal(getBadge({ price: 47_001, shippingFee: 3000 }), null);
   });
 
+  it('applies the shipping that only a cross-post states', () => {
+    const fields = { price: 49_000, crossPostGroupId: 'group' };
+    const deals = [buildDeal({ ...fields, sourceId: 2, shippingFee: 3000 })];
+    assert.equal(getBadge({ ...fields, shippingFee: null }), 'new');
+    assert.equal(getBadge({ ...fields, shippingFee: null }, { deals }), null);
+  });
+
   it('allows for the shipping of the earlier low', () => {
     assert.equal(getBadgeAfter({ shippingFee: 3000 }, { price: 49_000, shippingFee: 3000 }), 'new');
   });

@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import { shareCrossPostTerms } from './crossPostTerms.js';
 import { buildHistory, findLowest } from './history.js';
 import { createDealListings, createOfferListing, isFresh } from './listings.js';
 import { getTotalPrice } from './samples.js';
@@ -10,24 +11,12 @@ export const SELLER_ORDER = [
   ({ checkedAt }) => -checkedAt,
 ];
 
-/** Writers often omit a card or membership condition, so one that a cross-post states applies. */
-function shareCrossPostConditions(deals) {
-  const conditionalDeals = deals.filter((deal) => deal.crossPostGroupId && deal.priceCondition);
-  const conditions = new Map(
-    conditionalDeals.map((deal) => [deal.crossPostGroupId, deal.priceCondition]),
-  );
-  return deals.map((deal) => {
-    const priceCondition = conditions.get(deal.crossPostGroupId);
-    return priceCondition && !deal.priceCondition ? { ...deal, priceCondition } : deal;
-  });
-}
-
 /**
  * Derives a product's prices at `now` from its deals and mall offers. The collector stores what
  * follows from the result and the detail routes present it, so the two cannot disagree.
  */
 export function buildPricing({ deals, offers }, now) {
-  const visibleDeals = shareCrossPostConditions(deals.filter((deal) => deal.status !== 'deleted'));
+  const visibleDeals = shareCrossPostTerms(deals.filter((deal) => deal.status !== 'deleted'));
   const history = buildHistory({ deals: visibleDeals, offers }, now);
   const dealListings = createDealListings(visibleDeals, history);
   const offerListings = offers.map((offer) => createOfferListing(offer, history));

@@ -46,10 +46,11 @@ const OPERATIONS = {
     await createDeal(context, { board: deal.source, postId: deal.postId, title, status });
     Object.assign(deal, { price, status });
   },
-  async voidDeal(model, { deal }) {
+  async voidDeal({ deals }, { deal }) {
     if (!deal) return;
-    deal.isVoided = !deal.isVoided;
-    await applyCorrection(setDealPriceVoided, { dealId: deal.id, isVoided: deal.isVoided });
+    await applyCorrection(setDealPriceVoided, { dealId: deal.id, isVoided: !deal.isVoided });
+    // A void extends to cross-posts, which the model does not group.
+    for (const other of deals) other.isVoided = (await db.Deal.findByPk(other.id)).isPriceVoided;
   },
   async voidObservation({ product, voidedPrices }, { observation }) {
     if (!observation) return;

@@ -3,11 +3,14 @@ import { NotFoundError } from '../../core/errors.js';
 import { lockCatalog } from '../../core/locks.js';
 import { propagatePriceChanges } from '../propagateChanges.js';
 
-/** Voids a deal's price, or restores it. The choice outlasts later polls of the post. */
+/** Voids or restores the price of a deal and its cross-posts. The choice outlasts later polls. */
 export async function setDealPriceVoided(context, { dealId, isVoided }, transaction) {
   await lockCatalog(context, transaction);
   const [deal] = await context.db.select(
-    'UPDATE deals SET is_price_voided = $isVoided WHERE id = $dealId RETURNING product_id',
+    `UPDATE deals SET is_price_voided = $isVoided
+     WHERE id = $dealId
+       OR cross_post_group_id = (SELECT cross_post_group_id FROM deals WHERE id = $dealId)
+     RETURNING product_id`,
     { dealId, isVoided },
     transaction,
   );

@@ -44,6 +44,13 @@ describe('setDealPriceVoided', () => {
     assert.equal(await getLowestEver(product), 30_000);
   });
 
+  it('voids the cross-posts of the deal too', async () => {
+    const product = await createObservedProduct(context, [50_000]);
+    await createLinkedDeal(context, product, { ...post, board: 'clien' });
+    await setVoided((await createLinkedDeal(context, product, post)).id, true);
+    assert.equal(await getLowestEver(product), 50_000);
+  });
+
   it('rejects an unknown deal', async () => {
     await assert.rejects(setVoided(randomUUID(), true), NotFoundError);
   });
