@@ -2,6 +2,7 @@ import { normalizeSearchText } from '@salgak/common/search';
 import { maxBy, meanBy, sortBy } from 'es-toolkit';
 import { cleanText } from '../core/text.js';
 import { extractSearchGrams } from '../core/textSearch.js';
+import { hasUsedMarker } from '../titles/notices.js';
 import { removeExtras } from '../titles/pack/extras.js';
 import { parsePack } from '../titles/pack/parsePack.js';
 import { buildSignature } from './identity/signature.js';
@@ -22,8 +23,13 @@ const WEIGHTS = {
 };
 
 /** Gifts and the other products of a post belong to one offer, not to the product. */
-function cleanName(name) {
-  return cleanText(removeExtras(name)).replace(/[ ,/.]+$/, '') || name;
+function cleanName(listedName, { qualifiers }) {
+  const name = cleanText(removeExtras(listedName)).replace(/[ ,/.]+$/, '') || listedName;
+  return qualifiers.includes('used') && !hasUsedMarker(name) ? `${name} (중고·리퍼)` : name;
+}
+
+function createCandidate({ name, normalizedKey, signature = buildSignature({ name }) }) {
+  return { name: cleanName(name, signature), normalizedKey, signature };
 }
 
 /** The best name is complete and plain, and says what the product's other names say. */
@@ -46,11 +52,7 @@ function scoreName({ name, signature }, candidates) {
 
 /** Returns the name, pack and search columns of a product, from the best named of its keys. */
 export function describeProduct(keys) {
-  const candidates = sortBy(keys, ['normalizedKey']).map((key) => ({
-    name: cleanName(key.name),
-    normalizedKey: key.normalizedKey,
-    signature: key.signature ?? buildSignature(key),
-  }));
+  const candidates = sortBy(keys, ['normalizedKey']).map(createCandidate);
   const { name, normalizedKey } = maxBy(candidates, (candidate) =>
     scoreName(candidate, candidates),
   );

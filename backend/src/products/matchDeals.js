@@ -1,5 +1,6 @@
 import { compact, sortBy, uniq } from 'es-toolkit';
 import { updateRows } from '../core/bulkWrites.js';
+import { buildIndexedLookup } from './matching/indexedLookup.js';
 import { createDealListing, isMatchable } from './matching/listings.js';
 import { matchListings } from './matching/matchListings.js';
 import { copyDealPictures } from './pictures.js';
@@ -15,7 +16,8 @@ export function needsMatching({ deal, previous }) {
 /** Deletes the keys that only these deals use, so that a deal never confirms its own old title. */
 export async function deletePendingKeys({ db }, dealIds, transaction) {
   await db.execute(
-    'DELETE FROM product_keys WHERE pending_deal_id = ANY($dealIds::uuid[])',
+    `DELETE FROM product_keys
+     WHERE ${buildIndexedLookup('pending_deal_id', '$dealIds::uuid[]')}`,
     { dealIds },
     transaction,
   );

@@ -77,6 +77,11 @@ describe('matching new deals', () => {
     assert.equal(await db.Product.count(), 0);
   });
 
+  it('creates no product for a repeated name of fillers alone', async () => {
+    await createNamedDeals(context, ['인기 상품 2개', '인기 상품 2개']);
+    assert.equal(await db.Product.count(), 0);
+  });
+
   it('T5: keeps tiers and capacities apart', async () => {
     const names = ['갤럭시 S25', '갤럭시 S25+', '아이패드 (128GB)', '아이패드 (256GB)'];
     await createNamedDeals(context, [...names, ...names]);

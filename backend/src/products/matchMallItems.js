@@ -1,12 +1,11 @@
 import { compact } from 'es-toolkit';
-import { MAX_TEXT_LENGTH } from '../deals/applyPost.js';
 import { parseTitle } from '../titles/parseTitle.js';
 import { createListing, isMatchable } from './matching/listings.js';
 import { matchListings } from './matching/matchListings.js';
 import { addMissingPictures } from './pictures.js';
 
 function createItemListing({ name, itemKey, mallName, price, isUsed, category }) {
-  const parsed = parseTitle({ title: name.slice(0, MAX_TEXT_LENGTH), boardMall: mallName });
+  const parsed = parseTitle({ title: name, boardMall: mallName });
   if (!isMatchable(parsed)) return null;
   const listing = createListing({
     ...parsed,

@@ -38,6 +38,11 @@ describe('matchMallItems', () => {
     assert.notEqual(usedId, newId);
   });
 
+  it('says in its name that a product is used', async () => {
+    const [productId] = await matchItems(context, [{ name: '가람솔 모니터', isUsed: true }]);
+    assert.equal((await findProduct(context, productId)).name, '가람솔 모니터 (중고·리퍼)');
+  });
+
   it('returns null at the index of an item that names no product', async () => {
     const productIds = await matchItems(context, [{ name: '---' }, { name: WATER }]);
     assert.deepEqual(productIds.map(Boolean), [false, true]);

@@ -30,6 +30,7 @@ function differInMeasure({ measures: first }, { measures: second }) {
 }
 
 function differInChoice({ choices: first }, { choices: second }) {
+  if (!diverge(first, second)) return false;
   return EXCLUSIVE_GROUPS.some((group) =>
     diverge(intersection(first, group), intersection(second, group)),
   );

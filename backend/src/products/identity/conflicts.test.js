@@ -16,6 +16,7 @@ const CONFLICT_CASES = [
   ['a known and an unknown brand', 'brand', '필립스 전기면도기', '가람솔 전기면도기'],
   ['a tier and none', 'variant', '갤럭시 버즈4', '갤럭시 버즈4 Pro'],
   ['a plus sign and none', 'variant', '갤럭시 S25', '갤럭시 S25+'],
+  ['a choice of tiers and one tier', 'variant', '갤럭시 버즈4/버즈4 프로', '갤럭시 버즈4 프로'],
   ['flavours', 'variant', '탄산수 레몬 20병', '탄산수 자몽 20병'],
   ['a doubled variant and a single one', 'variant', '콜라 제로 24캔', '콜라 제로제로 24캔'],
   ['a food with a colour and without', 'variant', '신라면 20봉', '신라면 블랙 20봉'],

@@ -13,6 +13,9 @@ const TERM_PATTERN = buildVocabularyPattern([...VARIANTS, ...DETAILS, ...LOOKALI
 const CHOICE_PATTERN = buildVocabularyPattern([...EXCLUSIVE_GROUPS.flat(), ...LOOKALIKES]);
 const OPTION_LIST_PATTERN = /(?<![가-힣])[가-힣]+(?:\/[가-힣]+)+/g;
 
+// "버즈4/버즈4 프로" offers two models at the price of one of them, and does not say which.
+const MODEL_CHOICE_PATTERN = /([a-z가-힣]{1,8}\d{1,4}) ?\/ ?\1/;
+
 const findTerms = (text, pattern) => uniq(difference(text.match(pattern) ?? [], LOOKALIKES));
 
 /**
@@ -24,7 +27,11 @@ export function extractVariants(text, { isConsumable }) {
   const requiredTerms = findTerms(text.replace(OPTION_LIST_PATTERN, ' '), TERM_PATTERN);
   const variants = intersection(requiredTerms, VARIANTS);
   return {
-    variants: [...variants, ...(isConsumable ? intersection(COLOR_VARIANTS, words) : [])],
+    variants: [
+      ...variants,
+      ...(isConsumable ? intersection(COLOR_VARIANTS, words) : []),
+      ...(MODEL_CHOICE_PATTERN.test(text) ? ['modelChoice'] : []),
+    ],
     details: [
       ...difference(findTerms(text, TERM_PATTERN), variants),
       ...intersection(WHOLE_WORD_DETAILS, words),

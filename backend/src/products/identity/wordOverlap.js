@@ -25,13 +25,11 @@ function isTransliterated(word, words, otherWords) {
   const foreignWords = otherWords.filter((other) => !isSameScript(other));
   if (foreignWords.length === 0 || /\d/.test(word)) return false;
 
-  const foreignConsonants = [...foreignWords, foreignWords.join('')].map(extractConsonants);
-  return [word, words.filter(isSameScript).join('')]
+  const consonantLists = [word, words.filter(isSameScript).join('')]
     .map(extractConsonants)
-    .some(
-      (consonants) =>
-        consonants.length >= MIN_CONSONANT_COUNT && foreignConsonants.includes(consonants),
-    );
+    .filter((consonants) => consonants.length >= MIN_CONSONANT_COUNT);
+  const soundsAlike = (other) => consonantLists.includes(extractConsonants(other));
+  return consonantLists.length > 0 && [...foreignWords, foreignWords.join('')].some(soundsAlike);
 }
 
 function measureSharedPart(word, words, otherWords) {

@@ -31,6 +31,7 @@ function attachKey(catalog, key, productId) {
  */
 function canJoin(catalog, key, member) {
   const isCompatible = (exemplar) =>
+    exemplar === member ||
     rankDisagreement(key, exemplar) <= rankDisagreement(member, exemplar) ||
     scoreMatch(key, exemplar) > 0;
   return catalog.exemplars.get(member.productId).every(isCompatible);
@@ -43,6 +44,7 @@ function findMatches(catalog, key, candidateIds) {
   return orderBy(matches, ['score'], ['desc']).map(({ candidate }) => candidate);
 }
 
+/** A re-matched deal reuses its old product's id, unless another key has taken it. */
 function findVacantProductId(catalog, { previousProductId }) {
   return catalog.exemplars.has(previousProductId) ? undefined : previousProductId;
 }
@@ -78,14 +80,16 @@ function assignKey(catalog, listing, key) {
 }
 
 function assignListing(catalog, listing) {
+  // Two names of nothing but quantities and fillers ("특가 1+1") are not one product.
+  if (listing.signature.words.length === 0) return;
   const key = catalog.keys.get(listing.keyId) ?? createKey(listing);
   catalog.keys.set(key.id, key);
   recordEvidence(key, listing);
   key.isPinned ||= Boolean(listing.isPinned);
   if (key.productId) return;
 
-  if (listing.isPinned && listing.previousProductId)
-    attachKey(catalog, key, listing.previousProductId);
+  const pinnedProductId = listing.isPinned && listing.previousProductId;
+  if (pinnedProductId) attachKey(catalog, key, pinnedProductId);
   else assignKey(catalog, listing, key);
 }
 
@@ -96,5 +100,5 @@ function assignListing(catalog, listing) {
  */
 export function assignProducts(catalog, listings) {
   for (const listing of listings) assignListing(catalog, listing);
-  return listings.map(({ keyId }) => catalog.keys.get(keyId).productId);
+  return listings.map(({ keyId }) => catalog.keys.get(keyId)?.productId ?? null);
 }

@@ -1,6 +1,7 @@
 import { compact, orderBy, uniq } from 'es-toolkit';
 import { upsertRows } from '../../core/bulkWrites.js';
 import { hashText } from './hashText.js';
+import { buildIndexedLookup } from './indexedLookup.js';
 
 // Together these bound the work for one listing, whatever the size of the catalogue.
 const MAX_GRAM_COUNT = 12;
@@ -17,7 +18,7 @@ function extractGrams(words) {
   return uniq([...latinWords, ...pairs]).slice(0, MAX_GRAM_COUNT);
 }
 
-/** Listings of one product share their count or their total size, so grams are indexed under each. */
+/** Listings of one product share a count or a total size, so grams are indexed under each. */
 function listPartitions({ count, totalSize }) {
   if (totalSize === null) return [`count:${count}`];
   return compact([count > 1 && `count:${count}`, `size:${totalSize}`]);
@@ -77,7 +78,8 @@ export function searchAndIndex(postings, keyId, terms) {
 export async function indexListings({ db }, listings, transaction) {
   const termLists = listings.map(extractTerms);
   const rows = await db.select(
-    'SELECT id, key_ids FROM product_terms WHERE id = ANY($termIds::bigint[])',
+    `SELECT id, key_ids FROM product_terms
+     WHERE ${buildIndexedLookup('id', '$termIds::bigint[]')}`,
     { termIds: uniq(termLists.flat().map(({ id }) => id)) },
     transaction,
   );

@@ -4,6 +4,7 @@ import { describeProduct } from '../describeProduct.js';
 import { findConflict } from '../identity/conflicts.js';
 import { assignProducts } from './assignProducts.js';
 import { indexListings } from './candidateIndex.js';
+import { buildIndexedLookup } from './indexedLookup.js';
 
 /** Returns the products that the listings might join. Most candidates are ruled out cheaply. */
 function listReachableProductIds(listings, keys) {
@@ -23,12 +24,14 @@ function listReachableProductIds(listings, keys) {
 
 async function loadCatalog({ db }, listings, transaction) {
   const candidates = await db.select(
-    'SELECT * FROM product_keys WHERE id = ANY($keyIds::bigint[])',
+    `SELECT * FROM product_keys
+     WHERE ${buildIndexedLookup('id', '$keyIds::bigint[]')}`,
     { keyIds: uniq(listings.flatMap(({ keyId, candidateIds }) => [keyId, ...candidateIds])) },
     transaction,
   );
   const exemplars = await db.select(
-    'SELECT * FROM product_keys WHERE product_id = ANY($productIds::uuid[]) AND is_exemplar',
+    `SELECT * FROM product_keys
+     WHERE ${buildIndexedLookup('product_id', '$productIds::uuid[]')} AND is_exemplar`,
     { productIds: listReachableProductIds(listings, candidates) },
     transaction,
   );

@@ -31,14 +31,22 @@ function selectCounts(counts, size) {
   return counts.filter((count) => count.start > size.start || !describesPackage(count));
 }
 
+/** In "300g 20p" and "468g (12개입)", the size may be of all the pieces together. */
+function maySizeCoverAll(size, counts) {
+  if (counts.some(({ kind }) => kind === 'piece')) return true;
+  const [count] = counts;
+  if (!count || !isInnerCount(count)) return false;
+  const isAside = count.isNote && !size.isNote && count.start - size.end <= ' ('.length;
+  return count.start < size.start || (size.unit === 'g' && isAside);
+}
+
 function parseItem({ members, isAdded, isNamed }) {
   const [sizes, allCounts] = partition(members, isSize);
   const [portions, unitCounts] = partition(allCounts, ({ kind }) => kind === 'portion');
   // The grams of wet wipes ("70g 100매") are the weight of the fabric per square metre.
   const size = unitCounts.some(({ unit }) => unit?.startsWith('매')) ? undefined : sizes[0];
   const counts = size || unitCounts.length > 0 ? selectCounts(unitCounts, size) : portions;
-  const mayBeOfWhole = (count) =>
-    count.kind === 'piece' || (isInnerCount(count) && count.start < size.start);
+  const hasRange = [size, ...counts].some((quantity) => quantity?.isRange);
 
   return {
     unit: size?.unit ?? 'piece',
@@ -49,8 +57,7 @@ function parseItem({ members, isAdded, isNamed }) {
     end: last(members).end,
     isAdded,
     isNamed,
-    isExact:
-      ![size, ...counts].some((entry) => entry?.isRange) && !(size && counts.some(mayBeOfWhole)),
+    isExact: !hasRange && !(size && maySizeCoverAll(size, counts)),
   };
 }
 

@@ -17,6 +17,8 @@ function normalizeName(name) {
       .replace(/[×✕]/g, '*')
       // In "100g x6+85g x6", the plus joins two items and not two numbers.
       .replace(/(?<=[x*] ?\d{1,3})(?= ?\+ ?[\d.]{1,6} ?(?:k?g|m?l))/g, '개')
+      // "10종" alone may be a choice, but "10종 x 5개" is five of each.
+      .replace(/(?<=\d)종(?= ?[x*] ?\d)/g, '개')
   );
 }
 

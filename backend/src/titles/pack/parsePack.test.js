@@ -42,6 +42,8 @@ const PACK_CASES = [
   ['a pack after 외', '우유 외 3종 200ml 24팩', milliliters(200, 24)],
   ['a count that describes a weight', '활전복 1kg 10-12미', grams(1000, 1)],
   ['a count that describes a package', '초코과자 12개입 468g x 2개', grams(468, 2)],
+  ['an approximate count', '곡물과자 660g(약 66개입)', grams(660, 1)],
+  ['a count of each kind', '아이스크림 10종x5개', pieces(50)],
   ['a beef grade', '한우 1++ 등심 600g', grams(600, 1)],
   ['a fabric weight', '물티슈 70g 100매 10팩', pieces(1000)],
   ['a nutrient', '단백질 20g 드링크 250ml 18팩', milliliters(250, 18)],
@@ -62,6 +64,10 @@ const NO_PACK_CASES = [
   ['a bundle of two sizes', '콜라 210ml 30캔 + 355ml 24캔'],
   ['a bundle of different things', '면도기 1개 + 면도날 8개'],
   ['a weight that may be of all pieces', '쿠키 300g 20p'],
+  ['a weight with its pieces in parentheses', '초코과자 468g (12개입)'],
+  ['a model that looks like a multiplier', 'FROG X3 컨트롤러'],
+  ['the size of a side order', '후라이드 치킨+콜라 1.25L'],
+  ['a number of other products', '운동화 외 13개'],
   ['an impossible total', '커피믹스 1.2kg 100개입'],
 ];
 

@@ -19,15 +19,22 @@ const UNIT = [...Object.keys(SIZE_UNITS), ...COUNT_KINDS.keys()]
 const NUMBER = String.raw`\d{1,5}(?:\.\d{1,3})?`;
 // A digit that follows a Latin letter belongs to a model code, unless the letter ends a unit.
 const NUMBER_START = String.raw`(?:(?<![a-z\d]|\d\.|[a-z]-)|(?<=\d(?:k?g|m?l|p|t|ea)))`;
-// A unit ends its word, or is followed by a multiplier or a suffix such as "씩". The "g" of
-// "27g2" does not.
-const UNIT_END = String.raw`(?:(?<=[a-z])(?![a-z]|\d{1,2}(?:[ )]|$))|(?<![a-z])(?![a-z가-힣])|(?=x\s*\d|씩|총|외|내외|세트|묶음|구성|짜리|골라))`;
+const UNIT_END = [
+  // A Latin unit ends its word. The "g" of the model "27g2" does not.
+  String.raw`(?<=[a-z])(?![a-z]|\d{1,2}(?:[ )]|$))`,
+  // A Hangul unit ends its word. The "개" of "3개월" does not.
+  String.raw`(?<![a-z])(?![a-z가-힣])`,
+  // Either may run into a multiplier or one of a few suffixes.
+  String.raw`(?=x ?\d|씩|총|외|내외|세트|묶음|구성|짜리|골라)`,
+].join('|');
+
+const SCOPE = String.raw`(?<![가-힣])(?<scope>각|합|개당|팩당) ?|(?<total>총) ?`;
+const MULTIPLIER = String.raw`(?<multiplier>\*|${NUMBER_START}x) ?`;
+const RANGE_OR_SUM = String.raw` ?[~-] ?${NUMBER}|(?: ?\+ ?${NUMBER}){1,5}`;
+const AMOUNT = String.raw`(?<amount>${NUMBER}(?:${RANGE_OR_SUM})?)(?!\.?\d)`;
 
 const QUANTITY_PATTERN = new RegExp(
-  String.raw`(?:(?<![가-힣])(?<scope>각|합|개당|팩당)\s*|(?<total>총)\s*)?` +
-    String.raw`(?:(?<multiplier>\*|${NUMBER_START}x)\s*|${NUMBER_START})` +
-    String.raw`(?<amount>${NUMBER}(?:\s*[~-]\s*${NUMBER}|(?:\s*\+\s*${NUMBER}){1,5})?)(?![\d]|\.\d)` +
-    String.raw`(?:\s*(?<unit>${UNIT})${UNIT_END})?`,
+  `(?:${SCOPE})?(?:${MULTIPLIER}|${NUMBER_START})${AMOUNT}(?: ?(?<unit>${UNIT})(?:${UNIT_END}))?`,
   'g',
 );
 
@@ -43,25 +50,34 @@ function describesContents({ kind, unit, value, start, end }, text) {
   return value > MAX_NUTRIENT_GRAMS || !NUTRIENT_PREFIX.test(text.slice(0, start));
 }
 
-function classifyQuantity({ unit, multiplier, amount }, nextText, isDevice) {
-  if (unit in SIZE_UNITS) return isDevice && unit === 'g' ? null : 'size';
-  if (unit) return isDevice && /^[tp]$/.test(unit) ? null : COUNT_KINDS.get(unit);
-  const isBonus = amount.includes('+') && !/^\s*(?:[gtm]b?\b|등급)/.test(nextText);
-  const isFactor = multiplier && !isDevice && !/^[a-z가-힣]/.test(nextText);
-  return isBonus || isFactor ? 'package' : null;
+/** Without a unit, "1+1" and "x 24" are counts, but "8+256gb" and the "x3" of "poco x3" are not. */
+function isBareCount({ multiplier, amount }, { before, after, isDevice }) {
+  if (amount.includes('+')) return !/^ ?(?:[gtm]b?\b|등급)/.test(after);
+  const isModel = isDevice || /(?<![\da-z]|\d )[a-z]{3,} ?$/.test(before);
+  return Boolean(multiplier) && !isModel && !/^[a-z가-힣]/.test(after);
+}
+
+function classifyQuantity(groups, surroundings) {
+  const { unit } = groups;
+  const { before, after, isDevice } = surroundings;
+  if (!unit) return isBareCount(groups, surroundings) ? 'package' : null;
+  if (isDevice && /^[gtp]$/.test(unit)) return null;
+  if (unit in SIZE_UNITS) return 'size';
+  const isApproximate = /(?<![가-힣])약 ?$/.test(before) || /^ ?내외/.test(after);
+  return isApproximate ? 'portion' : COUNT_KINDS.get(unit);
 }
 
 function parseQuantity(match, isDevice) {
   const { scope, total, multiplier, amount, unit } = match.groups;
   const end = match.index + match[0].length;
-  const kind = classifyQuantity(match.groups, match.input.slice(end), isDevice);
+  const [before, after] = [match.input.slice(0, match.index), match.input.slice(end)];
   const numbers = amount.split(/[+~-]/).map(Number);
   const isRange = /[~-]/.test(amount);
   const number = isRange ? numbers[0] : sum(numbers);
   const value = round(number * (SIZE_UNITS[unit]?.factor ?? 1), 3);
 
   return {
-    kind,
+    kind: classifyQuantity(match.groups, { before, after, isDevice }),
     value,
     unit: SIZE_UNITS[unit]?.unit ?? unit ?? null,
     start: match.index,
@@ -69,7 +85,7 @@ function parseQuantity(match, isDevice) {
     isRange,
     isSum: amount.includes('+'),
     isFactor: Boolean(multiplier),
-    isNote: match.input.lastIndexOf('(', match.index) > match.input.lastIndexOf(')', match.index),
+    isNote: before.lastIndexOf('(') > before.lastIndexOf(')'),
     isTotal: Boolean(total) || scope === '합',
     isPerItem: Boolean(scope) && scope !== '합',
   };
