@@ -5,6 +5,7 @@ import { createProgressBar, openInputFile, printJson, withContext } from './supp
 
 // Polls wait for the catalog lock while a batch is stored, so batches stay small.
 const BATCH_SIZE = 200;
+const FIRST_ANALYZE_DEAL_COUNT = 1000;
 
 async function* readPostBatches(file, { onLine, onError }) {
   let lineNumber = 0;
@@ -36,6 +37,7 @@ async function importFile(context, filePath) {
     },
   });
 
+  let nextAnalyzeDealCount = FIRST_ANALYZE_DEAL_COUNT;
   try {
     for await (const posts of batches) {
       const changes = await context.db.runTransaction((transaction) =>
@@ -45,6 +47,12 @@ async function importFile(context, filePath) {
       counts.created += changes.length - updatedCount;
       counts.updated += updatedCount;
       counts.unchanged += posts.length - changes.length;
+
+      // The tables grow faster than autovacuum updates the statistics that keep queries indexed.
+      if (counts.created >= nextAnalyzeDealCount) {
+        await context.db.execute('ANALYZE');
+        nextAnalyzeDealCount *= 8;
+      }
     }
   } finally {
     progressBar.stop();
