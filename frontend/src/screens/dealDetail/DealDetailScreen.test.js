@@ -81,7 +81,7 @@ describe('sharing a deal', () => {
     const { shareText } = await shareAs('글과 링크로');
     expect(shareText.mock.lastCall[0].split('\n')).toEqual([
       '코카콜라 제로 355ml 48캔',
-      '27,900원 · 무료배송 · 100ml당 164원 · G마켓',
+      '27,900원 · 무료배송 · G마켓',
       '살 각: 1년 최저가와 1,000원 차이예요',
       'https://community.example/posts/1',
     ]);

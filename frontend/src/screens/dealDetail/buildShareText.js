@@ -1,12 +1,18 @@
-import { describeDeal } from '../../components/deals/describeDeal';
+import { formatDealPrice, formatShipping } from '@salgak/common/dealText';
 import { dealStrings } from '../../constants/strings/deals';
 import { joinWithDots } from '../../utils/joinText';
 
 export function buildShareText(deal, verdict) {
-  const { price, details } = describeDeal(deal);
+  const status = deal.status === 'ended' && dealStrings.ended;
   const lines = [
     deal.name,
-    joinWithDots([deal.status === 'ended' && dealStrings.ended, price, details, deal.mallName]),
+    joinWithDots([
+      status,
+      formatDealPrice(deal),
+      deal.priceNote,
+      formatShipping(deal),
+      deal.mallName,
+    ]),
     verdict && `${dealStrings.verdicts[verdict.level]}: ${verdict.line}`,
     deal.url,
   ];
