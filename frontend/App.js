@@ -5,7 +5,7 @@ import { StartupGate } from './src/providers/StartupGate';
 
 preventAutoHideAsync();
 
-/** `services` holds `apiUrl` and the device adapters listed in `deviceServices`. */
+/** `services` holds `apiUrl`, `contactEmail`, `pushGateway` and the adapters of `deviceServices`. */
 export function App({ services }) {
   return (
     <StartupGate services={services}>

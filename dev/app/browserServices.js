@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { showToast } from '@salgak/frontend/src/stores/toastStore';
 import { TextInput } from 'react-native';
 import { FakePageViewer } from './FakePageViewer';
@@ -11,4 +12,5 @@ export const browserServices = {
     shareView: async () => showToast('휴대폰에서는 이미지 공유 창이 열려요.'),
   },
   SheetTextInput: TextInput,
+  tokenStore: AsyncStorage,
 };

@@ -4,10 +4,25 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { getApiUrl } from './apiUrl';
 import { browserServices } from './browserServices';
+import { FakeNotificationBanner } from './FakeNotificationBanner';
+import { createFakePushGateway } from './fakePushGateway';
+
+const apiUrl = getApiUrl();
+
+// Browser tests configure and drive the gateway through these two globals.
+const pushGateway = createFakePushGateway({ apiUrl, ...globalThis.fakePushOptions });
+globalThis.fakePushGateway = pushGateway;
 
 const services = {
   ...(Platform.OS === 'web' ? browserServices : deviceServices),
-  apiUrl: getApiUrl(),
+  apiUrl,
+  contactEmail: 'help@salgak.example',
+  pushGateway,
 };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    <FakeNotificationBanner pushGateway={pushGateway} />
+  </>
+));

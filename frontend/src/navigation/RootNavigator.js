@@ -1,12 +1,17 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { screenTitles } from '../constants/strings/navigation';
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { LicensesScreen } from '../screens/about/LicensesScreen';
+import { BlockedUsersScreen } from '../screens/blockedUsers/BlockedUsersScreen';
 import { BrowserScreen } from '../screens/browser/BrowserScreen';
 import { CalculatorScreen } from '../screens/calculator/CalculatorScreen';
 import { DealDetailScreen } from '../screens/dealDetail/DealDetailScreen';
+import { PasswordScreen } from '../screens/password/PasswordScreen';
 import { ProductPriceScreen } from '../screens/productPrice/ProductPriceScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { TagResultsScreen } from '../screens/tagResults/TagResultsScreen';
+import { WishlistScreen } from '../screens/wishlist/WishlistScreen';
 import { TabNavigator } from './TabNavigator';
 
 const SCREENS = [
@@ -16,6 +21,11 @@ const SCREENS = [
   { name: 'TagResults', component: TagResultsScreen, title: screenTitles.tagResults },
   { name: 'Calculator', component: CalculatorScreen, title: screenTitles.calculator },
   { name: 'SignIn', component: SignInScreen, title: screenTitles.signIn },
+  { name: 'Wishlist', component: WishlistScreen, title: screenTitles.wishlist },
+  { name: 'Password', component: PasswordScreen, title: screenTitles.password },
+  { name: 'BlockedUsers', component: BlockedUsersScreen, title: screenTitles.blockedUsers },
+  { name: 'About', component: AboutScreen, title: screenTitles.about },
+  { name: 'Licenses', component: LicensesScreen, title: screenTitles.licenses },
   { name: 'Browser', component: BrowserScreen, title: screenTitles.browser },
 ];
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { screenTitles } from '../constants/strings/navigation';
+import { usePushNotifications } from '../hooks/usePushNotifications';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { CodesScreen } from '../screens/codes/CodesScreen';
 import { DropsScreen } from '../screens/drops/DropsScreen';
@@ -18,6 +19,9 @@ const TABS = [
 const Tab = createBottomTabNavigator();
 
 export function TabNavigator() {
+  // The tabs lie beneath every other screen, so this runs for as long as navigation is possible.
+  usePushNotifications();
+
   return (
     <Tab.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}

@@ -12,6 +12,11 @@ export const linking = {
       TagResults: 'tags/:tag',
       Calculator: 'calculator',
       SignIn: 'sign-in',
+      Wishlist: 'wishlist',
+      Password: 'password',
+      BlockedUsers: 'blocked-users',
+      About: 'about',
+      Licenses: 'licenses',
     },
   },
 };

@@ -7,3 +7,8 @@ export function joinWithDots(parts) {
 export function joinWithCommas(parts) {
   return parts.filter(Boolean).join(', ');
 }
+
+/** Returns "댓글 3", or only `label` when `count` is zero or not known yet. */
+export function appendCount(label, count) {
+  return count ? `${label} ${count}` : label;
+}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { AppText } from '../base/AppText';
+import { FieldError } from './FieldError';
 
 /**
  * A text input with its label, and its error or hint beneath. `suffix` is a unit such as "원".
@@ -22,7 +23,6 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const note = error || hint;
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -54,13 +54,10 @@ export function TextField({
         />
         {suffix ? <AppText color="muted">{suffix}</AppText> : null}
       </View>
-      {note ? (
-        <AppText
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          color={error ? 'error' : 'muted'}
-        >
-          {note}
+      <FieldError message={error} />
+      {hint && !error ? (
+        <AppText variant="caption" color="muted">
+          {hint}
         </AppText>
       ) : null}
     </View>

@@ -9,5 +9,10 @@ export const screenTitles = {
   tagResults: '태그',
   calculator: '단가 계산기',
   signIn: '로그인',
+  wishlist: '찜한 상품',
+  password: '비밀번호',
+  blockedUsers: '숨긴 작성자',
+  about: '살각 안내',
+  licenses: '오픈소스 라이선스',
   browser: '웹 페이지',
 };

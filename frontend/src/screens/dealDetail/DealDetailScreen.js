@@ -8,6 +8,7 @@ import { ErrorView } from '../../components/states/ErrorView';
 import { QueryView } from '../../components/states/QueryView';
 import { screenTitles } from '../../constants/strings/navigation';
 import { useCachedDeal } from '../../hooks/useCachedDeal';
+import { useReloadComments } from '../../hooks/useComments';
 import { useDealDetail } from '../../hooks/usePrices';
 import { DealFooter } from './DealFooter';
 import { DealSections } from './DealSections';
@@ -20,6 +21,7 @@ const NAME_SCROLL_OFFSET = 90;
 export function DealDetailScreen({ route }) {
   const query = useDealDetail(route.params.id);
   const cachedDeal = useCachedDeal(route.params.id);
+  const reloadComments = useReloadComments();
   const [isScrolled, setIsScrolled] = useState(false);
   const deal = query.data?.deal ?? cachedDeal;
 
@@ -40,10 +42,18 @@ export function DealDetailScreen({ route }) {
           actions={deal && <ShareButton deal={deal} verdict={query.data?.verdict} />}
         />
       }
-      footer={deal && <DealFooter deal={deal} outboundUrl={query.data?.outboundUrl} />}
+      footer={
+        deal && (
+          <DealFooter
+            deal={deal}
+            product={query.data?.product}
+            outboundUrl={query.data?.outboundUrl}
+          />
+        )
+      }
     >
       <ScrollContent
-        onRefresh={query.refetch}
+        onRefresh={() => Promise.all([query.refetch(), reloadComments()])}
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) =>
           setIsScrolled(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)

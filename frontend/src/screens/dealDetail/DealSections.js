@@ -1,3 +1,4 @@
+import { CommentSection } from '../../components/comments/CommentSection';
 import { AnalysisSection } from '../../components/prices/AnalysisSection';
 import { OtherPackSection } from '../../components/prices/OtherPackSection';
 import { PastDealSection } from '../../components/prices/PastDealSection';
@@ -35,9 +36,10 @@ function PriceSections({ detail }) {
 export function DealSections({ detail }) {
   return (
     <>
-      {detail.product ? <PriceSections detail={detail} /> : <NoHistoryCard />}
+      {detail.product ? <PriceSections detail={detail} /> : <NoHistoryCard deal={detail.deal} />}
       <AnalysisSection analysis={detail.analysis} />
       {detail.posts.length > 1 && <PostSection posts={detail.posts} />}
+      <CommentSection key={detail.deal.id} dealId={detail.deal.id} />
       <DealTools deal={detail.deal} />
     </>
   );

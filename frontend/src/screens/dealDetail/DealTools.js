@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { pickBy } from 'es-toolkit';
 import { ListRow } from '../../components/layout/ListRow';
 import { Section } from '../../components/layout/Section';
+import { DealReportRow } from '../../components/reports/DealReportRow';
 import { dealDetailStrings } from '../../constants/strings/dealDetail';
 
 export function DealTools({ deal }) {
@@ -16,6 +17,7 @@ export function DealTools({ deal }) {
         subtitle={dealDetailStrings.comparePacksHint}
         onPress={() => navigation.push('Calculator', calculatorParams)}
       />
+      <DealReportRow deal={deal} />
     </Section>
   );
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { KeywordAlertButton } from '../../components/alerts/KeywordAlertButton';
 import { AppText } from '../../components/base/AppText';
 import { searchStrings } from '../../constants/strings/search';
 import { useProductSearch } from '../../hooks/useProductSearch';
@@ -23,6 +24,7 @@ export function SearchSummary({ query }) {
         >
           {searchStrings.results(query)}
         </AppText>
+        <KeywordAlertButton query={query} />
       </View>
     </View>
   );

@@ -1,3 +1,5 @@
+import { WatchKeyButton } from '../../components/alerts/WatchButtons';
+import { FooterBar } from '../../components/layout/FooterBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -10,6 +12,7 @@ import { PriceNotice } from '../../components/prices/PriceNotice';
 import { SellerSections } from '../../components/prices/SellerSections';
 import { VerdictCard } from '../../components/prices/VerdictCard';
 import { QueryView } from '../../components/states/QueryView';
+import { WishButton } from '../../components/wishes/WishButton';
 import { screenTitles } from '../../constants/strings/navigation';
 import { priceStrings } from '../../constants/strings/prices';
 import { useProductDetail } from '../../hooks/usePrices';
@@ -18,9 +21,24 @@ import { ProductSummary } from './ProductSummary';
 
 export function ProductPriceScreen({ route }) {
   const query = useProductDetail(route.params.id);
+  const product = query.data?.product;
 
   return (
-    <Screen header={<StackHeader title={screenTitles.productPrice} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={screenTitles.productPrice}
+          actions={product && <WishButton isOnBand kind="product" id={product.id} />}
+        />
+      }
+      footer={
+        product && (
+          <FooterBar>
+            <WatchKeyButton product={product} />
+          </FooterBar>
+        )
+      }
+    >
       <ScrollContent onRefresh={query.refetch}>
         <QueryView query={query} skeleton={<DetailSkeleton hasSummary />}>
           {(detail) => (

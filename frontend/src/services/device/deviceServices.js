@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { openExternalUrl } from './openExternalUrl';
 import { shareSheet } from './shareSheet';
+import { tokenStore } from './tokenStore';
 import { WebPageViewer } from './WebPageViewer';
 
 /** The adapters that need a phone. Screens reach them through `useServices`. */
@@ -9,4 +10,5 @@ export const deviceServices = {
   openExternalUrl,
   shareSheet,
   SheetTextInput: BottomSheetTextInput,
+  tokenStore,
 };

@@ -1,0 +1,17 @@
+import { formatWon } from '@salgak/common/money';
+
+export const wishStrings = {
+  add: '찜하기',
+  remove: '찜 해제',
+  showAll: '전체 보기',
+  statuses: { ended: '종료', deleted: '삭제된 글', unavailable: '판매처 없음' },
+  lowest: '현재 최저가',
+  cheaper: (amount) => `찜한 뒤 ${formatWon(amount)} 내렸어요`,
+  dearer: (amount) => `찜한 뒤 ${formatWon(amount)} 올랐어요`,
+  unchanged: '찜할 때와 같은 가격이에요',
+  savedPrice: (price) => `찜할 때 ${formatWon(price)}`,
+  guestMessage: '로그인하면 찜한 상품의 가격 변화를 모아 볼 수 있어요.',
+  emptyTitle: '아직 찜한 상품이 없어요',
+  emptyMessage: '하트를 누르면 가격 변화를 모아 보여 드려요.',
+  emptyAction: '핫딜 둘러보기',
+};
