@@ -7,23 +7,22 @@ const MAX_CHILD_COUNT = 10_000;
 
 class TreeLimitError extends Error {}
 
-function createLimitedAdapter() {
+function measureDepth(element) {
   let depth = 0;
-  return {
-    ...adapter,
-    appendChild(parent, child) {
-      if (parent.children.length >= MAX_CHILD_COUNT) throw new TreeLimitError();
-      adapter.appendChild(parent, child);
-    },
-    onItemPush() {
-      depth += 1;
-      if (depth > MAX_ELEMENT_DEPTH) throw new TreeLimitError();
-    },
-    onItemPop() {
-      depth -= 1;
-    },
-  };
+  for (let node = element; node.parent; node = node.parent) depth += 1;
+  return depth;
 }
+
+const limitedAdapter = {
+  ...adapter,
+  appendChild(parent, child) {
+    if (parent.children.length >= MAX_CHILD_COUNT) throw new TreeLimitError();
+    adapter.appendChild(parent, child);
+  },
+  onItemPush(element) {
+    if (measureDepth(element) > MAX_ELEMENT_DEPTH) throw new TreeLimitError();
+  },
+};
 
 /**
  * Decodes and parses an HTML body. `charset` is the Content-Type charset, if the response had one.
@@ -34,7 +33,7 @@ export function loadHtml(body, charset, parserOptions = {}) {
   try {
     return loadBuffer(body, {
       ...parserOptions,
-      treeAdapter: createLimitedAdapter(),
+      treeAdapter: limitedAdapter,
       encoding: { transportLayerEncodingLabel: charset ?? undefined, defaultEncoding: 'utf-8' },
     });
   } catch (error) {
