@@ -1,10 +1,12 @@
 import { addDays, addMinutes } from 'date-fns';
+import { Op } from 'sequelize';
 import { acquireLock } from '../core/locks.js';
 import { computeDueAt } from './schedule.js';
 import { RETENTION_DAYS } from './targets.js';
 
 /** How long the target of a killed worker, and with it its host, stays unavailable. */
-export const LEASE_MINUTES = 4;
+export const LEASE_MINUTES = 2;
+const LEASE_RENEWAL_INTERVAL_MS = 30_000;
 
 const computeLeaseEnd = (clock) => addMinutes(clock.now(), LEASE_MINUTES);
 
@@ -46,8 +48,22 @@ function updateTarget({ db }, { id }, changes, transaction) {
   return db.ObservationTarget.update(changes, { where: { id }, transaction });
 }
 
-export function renewLease(context, target) {
-  return updateTarget(context, target, { leasedUntil: computeLeaseEnd(context.clock) });
+/** Keeps the lease of `target` alive until `callback` settles. */
+export async function withLeaseRenewal(context, target, callback) {
+  const { db, clock, logger } = context;
+  // A late renewal must not lease a target that has been completed in the meantime.
+  const where = { id: target.id, leasedUntil: { [Op.ne]: null } };
+  const renewLease = () =>
+    db.ObservationTarget.update({ leasedUntil: computeLeaseEnd(clock) }, { where }).catch((err) =>
+      logger.warn({ err, host: target.host }, 'observation lease renewal failed'),
+    );
+
+  const timer = setInterval(renewLease, LEASE_RENEWAL_INTERVAL_MS);
+  try {
+    return await callback();
+  } finally {
+    clearInterval(timer);
+  }
 }
 
 /** Ends the lease of a target that was not checked, so it stays due. */

@@ -3,7 +3,12 @@ import { enqueueJob } from '../../core/jobs.js';
 import { cleanText } from '../../core/text.js';
 import { FeedError } from '../../malls/feeds/feedError.js';
 import { OUTCOMES, recordOutcomes } from '../../observations/mallHealth.js';
-import { claimTarget, completeTarget, releaseTarget } from '../../observations/targetQueue.js';
+import {
+  claimTarget,
+  completeTarget,
+  releaseTarget,
+  withLeaseRenewal,
+} from '../../observations/targetQueue.js';
 import { observeFeed } from './observeFeed.js';
 import { observeListing } from './observeListing.js';
 import { observeProductPage } from './observeProductPage.js';
@@ -56,7 +61,8 @@ export async function observeHost(context, { host }, { abortSignal }) {
   const target = await claimTarget(context, host);
   if (!target) return;
 
-  await OBSERVERS[target.kind](context, target, abortSignal).then(
+  const observeTarget = () => OBSERVERS[target.kind](context, target, abortSignal);
+  await withLeaseRenewal(context, target, observeTarget).then(
     (result) => finishCheck(context, target, result),
     (error) => handleFailure(context, target, error),
   );

@@ -6,12 +6,17 @@ import { findPrice, parsePrice } from '../won.js';
 
 const MAX_CATEGORY_COUNT = 20;
 const MAX_PAGE_NUMBER = 10;
+const MAX_SPEC_ROW_COUNT = 30;
 
 const CARD_ID_PREFIX = 'anchorBoxId_';
+const CARD_SELECTOR = `ul.prdList > li[id^="${CARD_ID_PREFIX}"]`;
 
 /** Returns the card's rows such as "판매가 : 9,900원", by their label without spaces. */
 function parseSpecRows($, card) {
-  const rows = card.find('li').map((_, row) => $(row).text());
+  const rows = card
+    .find('li')
+    .slice(0, MAX_SPEC_ROW_COUNT)
+    .map((_, row) => $(row).text());
   const toEntry = ([label, ...values]) => [label.replace(/\s/g, ''), values.join(':')];
   return new Map(rows.toArray().map((text) => toEntry(text.split(':'))));
 }
@@ -40,7 +45,8 @@ function parseCard($, card, pageUrl) {
 }
 
 export function parseCafe24Listing($, pageUrl) {
-  return $(`ul.prdList > li[id^="${CARD_ID_PREFIX}"]`)
+  return $(CARD_SELECTOR)
+    .not(`${CARD_SELECTOR} li`)
     .toArray()
     .map((card) => parseCard($, $(card), pageUrl));
 }

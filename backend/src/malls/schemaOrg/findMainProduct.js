@@ -6,6 +6,7 @@ import { cleanName } from '../mallItem.js';
 import { getMetaContent, toObjectList } from '../pages/pageData.js';
 import { findProductNodes } from './productNodes.js';
 
+const MAX_HEADING_COUNT = 3;
 const MIN_HEADING_COVERAGE = 0.6;
 
 /** Leaves the mall out, because a shop may name itself by a second domain in its own data. */
@@ -22,8 +23,12 @@ function findItemIds(node, pageUrl) {
 }
 
 function getHeadingText($) {
-  const headings = [getMetaContent($, 'og:title'), $('title').first().text(), $('h1').text()];
-  return normalizeSearchText(headings.join(' ')).replaceAll(' ', '');
+  const headings = [
+    getMetaContent($, 'og:title'),
+    $('title').first().text(),
+    $('h1').slice(0, MAX_HEADING_COUNT).text(),
+  ];
+  return normalizeSearchText(headings.map(cleanName).join(' ')).replaceAll(' ', '');
 }
 
 function findByHeading(nodes, headingText) {
