@@ -6,14 +6,18 @@ import { getQuietEnd } from './quietHours.js';
 
 /** Finds those of `userIds` who have an alert for the deal or for any of its cross-posts. */
 async function findAlertedUserIds({ db }, { dealId, userIds }, transaction) {
+  if (dealId === null) return new Set();
   // A group's id can change, so alerts refer to deals and the group is resolved here.
+  const crossPosts = await db.select(
+    `SELECT id FROM deals
+     WHERE cross_post_group_id = (SELECT cross_post_group_id FROM deals WHERE id = $dealId)`,
+    { dealId },
+    transaction,
+  );
   const rows = await db.select(
     `SELECT user_id FROM alert_logs
-     WHERE user_id = ANY($userIds::uuid[]) AND deal_id = ANY($dealId::uuid || ARRAY(
-       SELECT cross_post.id FROM deals AS deal JOIN deals AS cross_post USING (cross_post_group_id)
-       WHERE deal.id = $dealId
-     ))`,
-    { dealId, userIds },
+     WHERE deal_id = ANY($dealIds::uuid[]) AND user_id = ANY($userIds::uuid[])`,
+    { dealIds: [dealId, ...crossPosts.map((deal) => deal.id)], userIds },
     transaction,
   );
   return new Set(rows.map((row) => row.userId));

@@ -7,10 +7,12 @@ import { listTermPrefixes } from './keywordTerms.js';
  * first seen does not match, so an edit to an old post does not announce it as new.
  */
 export async function findMatchingKeywords({ db }, { searchText, price, fetchedAt }) {
+  // The subquery hides the number of prefixes from the planner, which could choose a table scan.
   const candidates = await db.select(
     `SELECT id, user_id, text, nullif(excluded_words, '{}') AS excluded_words FROM keywords
      WHERE enabled
-       AND first_prefix = ANY($prefixes::text[]) AND second_prefix = ANY($prefixes::text[])
+       AND first_prefix = ANY(ARRAY(SELECT unnest($prefixes::text[])))
+       AND second_prefix = ANY($prefixes::text[])
        AND (max_price < $price) IS NOT TRUE
        AND updated_at <= $fetchedAt`,
     { prefixes: listTermPrefixes(searchText), price, fetchedAt },
