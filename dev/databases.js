@@ -10,8 +10,9 @@ export function getDevDatabaseUrl() {
 }
 
 const getDatabaseName = (databaseUrl) => decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+const getIdentifier = (databaseUrl) => pg.escapeIdentifier(getDatabaseName(databaseUrl));
 
-function replaceDatabaseName(databaseUrl, name) {
+export function replaceDatabaseName(databaseUrl, name) {
   const url = new URL(databaseUrl);
   url.pathname = name;
   return url.href;
@@ -32,22 +33,38 @@ async function queryServer(databaseUrl, sql, values) {
   }
 }
 
-export async function ensureDatabase(databaseUrl) {
-  const name = getDatabaseName(databaseUrl);
+export async function hasDatabase(databaseUrl) {
   const lookupSql = 'SELECT FROM pg_database WHERE datname = $1';
-  const { rowCount } = await queryServer(databaseUrl, lookupSql, [name]);
-  if (rowCount > 0) return;
-  const identifier = pg.escapeIdentifier(name);
+  const { rowCount } = await queryServer(databaseUrl, lookupSql, [getDatabaseName(databaseUrl)]);
+  return rowCount > 0;
+}
+
+async function createDatabase(databaseUrl, templateUrl) {
+  const template = templateUrl ? `${getIdentifier(templateUrl)} STRATEGY FILE_COPY` : 'template0';
   await queryServer(
     databaseUrl,
-    `CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8'`,
+    `CREATE DATABASE ${getIdentifier(databaseUrl)} ENCODING 'UTF8' TEMPLATE ${template}`,
   );
 }
 
-/** Creates an empty database with a random name, on the server of the development database. */
-export async function createTemporaryDatabase() {
+export async function ensureDatabase(databaseUrl) {
+  if (!(await hasDatabase(databaseUrl))) await createDatabase(databaseUrl);
+}
+
+export async function renameDatabase(databaseUrl, newUrl) {
+  await queryServer(
+    databaseUrl,
+    `ALTER DATABASE ${getIdentifier(databaseUrl)} RENAME TO ${getIdentifier(newUrl)}`,
+  );
+}
+
+/**
+ * Creates a database with a random name, on the server of the development database. It is empty,
+ * or a copy of the database at `templateUrl`.
+ */
+export async function createTemporaryDatabase(templateUrl) {
   const name = `salgak_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(getDevDatabaseUrl(), name);
-  await ensureDatabase(url);
-  return { url, drop: () => queryServer(url, `DROP DATABASE ${name} WITH (FORCE)`) };
+  await createDatabase(url, templateUrl);
+  return { url, drop: () => queryServer(url, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`) };
 }
