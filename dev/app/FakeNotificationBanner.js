@@ -40,9 +40,10 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
   banner: {
     position: 'absolute',
     top: Constants.statusBarHeight + spacing.sm,
+    right: spacing.sm,
+    left: spacing.sm,
     flexDirection: 'row',
-    alignSelf: 'center',
-    width: '96%',
+    marginHorizontal: 'auto',
     maxWidth: 420,
     borderRadius: radii.lg,
     backgroundColor: colors.card,

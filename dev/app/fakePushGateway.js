@@ -17,22 +17,26 @@ function createEmitter() {
 }
 
 /** Passes each push that the dev server's fake sender records for `token` to `onPush`. */
-function pollPushes(apiUrl, token, onPush) {
+async function pollPushes(apiUrl, token, onPush) {
   let deliveredCount = 0;
+  let hasRoute = true;
 
   async function deliverNewPushes() {
     const response = await fetch(`${apiUrl}/dev/pushes?token=${token}`);
-    const { items } = await response.json();
+    // The stub API, and a dev server on real data, send no pushes.
+    hasRoute = response.status !== 404;
+    const { items = [] } = await response.json();
     for (const { title, body, data } of items.slice(deliveredCount)) {
       onPush({ title, body, url: data.url });
     }
     deliveredCount = items.length;
   }
 
-  // A failed poll is retried too, since the server may be restarting.
-  const scheduleNextPoll = () => setTimeout(poll, POLL_INTERVAL_MS);
-  const poll = () => deliverNewPushes().then(scheduleNextPoll, scheduleNextPoll);
-  poll();
+  while (hasRoute) {
+    // The server may be restarting.
+    await deliverNewPushes().catch(() => {});
+    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
 }
 
 /**

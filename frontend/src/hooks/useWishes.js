@@ -1,7 +1,9 @@
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { union, without } from 'es-toolkit';
+import { wishStrings } from '../constants/strings/wishes';
 import { updateCachedData } from '../services/userCache';
 import { fetchWishedIds, fetchWishes, setWished } from '../services/wishesApi';
+import { showUndoToast } from '../stores/toastStore';
 import { cursorPaging } from '../utils/paging';
 import { useOptimisticToggle } from './useOptimisticToggle';
 import { useUserKey, useUserQueryOptions } from './useSession';
@@ -17,29 +19,39 @@ export function useWishes() {
   });
 }
 
-/** Selects one boolean, so that a change re-renders only the item that it concerns. */
-export function useIsWished(id) {
-  const { data: isWished = false } = useQuery({
-    ...useUserQueryOptions(WISHED_IDS_KEY),
-    queryFn: fetchWishedIds,
-    select: (ids) => ids.includes(id),
-  });
-  return isWished;
-}
-
-/** Returns `[isWished, setIsWished]` for the deal or product `id`. `kind` says which it is. */
-export function useWishToggle({ kind, id, isSaved }) {
+function useWriteWish({ kind, id }) {
   const queryClient = useQueryClient();
   const idsKey = useUserKey(WISHED_IDS_KEY);
   const listKey = useUserKey(WISHES_KEY);
 
-  async function save(isWished) {
+  return async (isWished) => {
     await setWished({ kind, id }, isWished);
     await Promise.all([
       updateCachedData(idsKey, (ids) => (isWished ? union(ids, [id]) : without(ids, id))),
       queryClient.invalidateQueries({ queryKey: listKey }),
     ]);
-  }
+  };
+}
 
-  return useOptimisticToggle({ queueId: `wish:${id}`, savedValue: isSaved, save });
+/** Returns `[isWished, setIsWished]`. `target` is `{ kind: 'deal' | 'product', id }`. */
+export function useWishToggle(target) {
+  const { data: savedValue = false } = useQuery({
+    ...useUserQueryOptions(WISHED_IDS_KEY),
+    queryFn: fetchWishedIds,
+    // Selecting one boolean keeps a change from re-rendering any other item.
+    select: (ids) => ids.includes(target.id),
+  });
+  const save = useWriteWish(target);
+  return useOptimisticToggle({ queueId: `wish:${target.id}`, savedValue, save });
+}
+
+/** Removes `target` from the wishlist, and offers to undo it if `canRestore`. */
+export function useRemoveWish(target, { canRestore }) {
+  const writeWish = useWriteWish(target);
+  const { mutate: restoreWish } = useMutation({ mutationFn: () => writeWish(true) });
+
+  return useMutation({
+    mutationFn: () => writeWish(false),
+    onSuccess: () => canRestore && showUndoToast(wishStrings.removed, restoreWish),
+  });
 }

@@ -9,14 +9,19 @@ import { Card } from '../layout/Card';
 
 function ResendButton({ codeRequest: { delivery, send, isPending } }) {
   const remainingSeconds = useSecondsUntil(delivery.resendAt);
-  const isTooEarly = remainingSeconds > 0;
   const onSuccess = () => showToast(oneTimeCodeStrings.resent);
 
+  if (remainingSeconds > 0) {
+    return (
+      <AppText variant="label" color="muted">
+        {oneTimeCodeStrings.resendIn(remainingSeconds)}
+      </AppText>
+    );
+  }
   return (
     <TextButton
-      label={isTooEarly ? oneTimeCodeStrings.resendIn(remainingSeconds) : oneTimeCodeStrings.resend}
-      color={isTooEarly ? 'text' : 'brand'}
-      disabled={isTooEarly || isPending}
+      label={oneTimeCodeStrings.resend}
+      disabled={isPending}
       onPress={() => send(delivery.email, { onSuccess })}
     />
   );
@@ -50,7 +55,7 @@ export function OneTimeCodeCard({ codeRequest, children }) {
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing, sizes }) => ({
   content: { gap: spacing.lg, paddingBottom: spacing.sm },
   heading: { gap: spacing.xs, paddingTop: spacing.xs },
   resendRow: {
@@ -58,7 +63,9 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    alignContent: 'center',
     columnGap: spacing.sm,
+    minHeight: sizes.touchTarget,
     marginTop: -spacing.sm,
   },
 }));

@@ -43,6 +43,9 @@ export function OneTimeCodeField({ form, onComplete }) {
 
   return (
     <View style={styles.field}>
+      <AppText variant="label" color="muted">
+        {oneTimeCodeStrings.label}
+      </AppText>
       <CodeField
         ref={ref}
         autoFocus
@@ -55,7 +58,7 @@ export function OneTimeCodeField({ form, onComplete }) {
         inputMode="numeric"
         textContentType="oneTimeCode"
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        // Android offers "paste" only where there is a caret.
+        // The paste menu does not appear in an empty input whose caret is hidden.
         caretHidden={value !== ''}
         renderCell={renderCell}
         rootStyle={styles.cells}
@@ -81,5 +84,5 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
   },
   invalid: { borderColor: colors.error },
   focused: { borderColor: colors.brand, backgroundColor: colors.card },
-  hiddenInput: { color: 'transparent' },
+  hiddenInput: { color: 'transparent', outlineWidth: 0, outlineStyle: 'solid' },
 }));

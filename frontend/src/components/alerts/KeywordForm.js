@@ -44,6 +44,7 @@ export function KeywordForm({ keyword = {}, Input, onSaved }) {
           style={styles.input}
         />
         <KeyButton
+          isCompact
           label={keyword.id ? commonStrings.save : keywordStrings.add}
           isLoading={saveKeyword.isPending}
           onPress={submit}

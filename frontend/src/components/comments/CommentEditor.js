@@ -81,6 +81,7 @@ export function CommentEditor({ dealId, comment }) {
           style={styles.fill}
         />
         <KeyButton
+          isCompact
           label={comment ? commonStrings.save : commentStrings.post}
           isLoading={saveComment.isPending}
           onPress={submit}

@@ -18,7 +18,7 @@ import { CommentRow } from './CommentRow';
 /** Opens `CommentEditor`, which the screen keeps in its footer, above the keyboard. */
 function CommentBox({ dealId }) {
   const styles = useStyles();
-  const draft = useCommentEditorStore((state) => state.drafts[dealId]);
+  const draft = useCommentEditorStore((state) => (state.editor ? '' : state.drafts[dealId]));
 
   return (
     <Touchable

@@ -13,12 +13,16 @@ const VARIANT_COLORS = {
   disabled: { face: 'mutedTint', edge: 'border', content: 'muted' },
 };
 
-/** The main button: a key whose face sinks onto its darker lower edge when pressed. */
+/**
+ * The main button: a key whose face sinks onto its darker lower edge when pressed. With
+ * `isCompact`, the spinner replaces the label, so that a key beside a field keeps its width.
+ */
 export function KeyButton({
   label,
   icon,
   variant = 'primary',
   isLoading,
+  isCompact,
   disabled,
   style,
   ...pressableProps
@@ -42,9 +46,11 @@ export function KeyButton({
           <View style={[styles.face, { backgroundColor: colors[face] }, pressed && styles.pressed]}>
             {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
             {icon && !isLoading && <Icon name={icon} color={content} />}
-            <AppText variant="button" color={content} align="center" style={styles.label}>
-              {label}
-            </AppText>
+            {!(isCompact && isLoading) && (
+              <AppText variant="button" color={content} align="center" style={styles.label}>
+                {label}
+              </AppText>
+            )}
           </View>
         </>
       )}
@@ -68,6 +74,7 @@ const useStyles = createThemedStyles(({ spacing, radii }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    minWidth: 66,
     minHeight: 48,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,

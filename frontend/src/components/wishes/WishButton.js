@@ -1,12 +1,12 @@
 import { wishStrings } from '../../constants/strings/wishes';
-import { useIsWished, useWishToggle } from '../../hooks/useWishes';
+import { useWishToggle } from '../../hooks/useWishes';
 import { playHapticTick } from '../../services/haptics';
 import { runAsUser } from '../../services/signInPrompt';
 import { IconButton } from '../controls/IconButton';
 
-/** The heart of the deal or product `id`. `isSaved` is its state on the server. */
-export function WishToggle({ kind, id, isSaved, isOnBand, ...buttonProps }) {
-  const [isWished, setIsWished] = useWishToggle({ kind, id, isSaved });
+/** The heart of the deal or product `id`. `kind` is 'deal' or 'product'. */
+export function WishButton({ kind, id, isOnBand, isBoxed }) {
+  const [isWished, setIsWished] = useWishToggle({ kind, id });
   const color = isWished ? 'accent' : 'text';
 
   function toggleWish() {
@@ -16,16 +16,11 @@ export function WishToggle({ kind, id, isSaved, isOnBand, ...buttonProps }) {
 
   return (
     <IconButton
+      isBoxed={isBoxed}
       icon={isWished ? 'heart' : 'heart-outline'}
       color={isOnBand ? 'onBand' : color}
       label={isWished ? wishStrings.remove : wishStrings.add}
       onPress={() => runAsUser(toggleWish)}
-      {...buttonProps}
     />
   );
-}
-
-/** A `WishToggle` that loads its own state. */
-export function WishButton({ id, ...toggleProps }) {
-  return <WishToggle id={id} isSaved={useIsWished(id)} {...toggleProps} />;
 }

@@ -5,11 +5,13 @@ import { View } from 'react-native';
 import { dealStrings } from '../../constants/strings/deals';
 import { wishStrings } from '../../constants/strings/wishes';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { useRemoveWish } from '../../hooks/useWishes';
+import { playHapticTick } from '../../services/haptics';
 import { Picture } from '../art/Picture';
 import { AppText } from '../base/AppText';
 import { Badge } from '../base/Badge';
+import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
-import { WishToggle } from './WishButton';
 
 const DETAIL_SCREENS = { deal: 'DealDetail', product: 'ProductPrice' };
 
@@ -54,14 +56,35 @@ function WishSummary({ wish }) {
   );
 }
 
+function RemoveButton({ kind, id, canRestore }) {
+  const { mutate: removeWish, isPending } = useRemoveWish({ kind, id }, { canRestore });
+
+  function handlePress() {
+    playHapticTick();
+    removeWish();
+  }
+
+  return (
+    <IconButton
+      icon={isPending ? 'heart-outline' : 'heart'}
+      size={22}
+      color="accent"
+      label={wishStrings.remove}
+      disabled={isPending}
+      onPress={handlePress}
+    />
+  );
+}
+
 export const WishRow = memo(function WishRow({ wish }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const id = wish.dealId ?? wish.productId;
+  const isDeleted = wish.status === 'deleted';
 
   return (
     <View testID="wish-row" style={styles.row}>
-      {wish.status === 'deleted' ? (
+      {isDeleted ? (
         <View style={styles.summary}>
           <WishSummary wish={wish} />
         </View>
@@ -74,7 +97,7 @@ export const WishRow = memo(function WishRow({ wish }) {
           <WishSummary wish={wish} />
         </Touchable>
       )}
-      <WishToggle isSaved kind={wish.kind} id={id} size={22} />
+      <RemoveButton kind={wish.kind} id={id} canRestore={!isDeleted} />
     </View>
   );
 });

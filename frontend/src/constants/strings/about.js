@@ -1,13 +1,13 @@
-import { CODE_LIFETIME_MINUTES } from '@salgak/common/accounts';
 import { ALERT_HISTORY_DAYS } from '@salgak/common/alerts';
 
 export const aboutStrings = {
   version: (version) => `버전 ${version}`,
   storedDataTitle: '저장하는 정보',
+  // Describes every table that holds user data. A migration that adds such data updates it too.
   storedData: {
     account: {
       title: '계정',
-      text: `이메일 주소, 닉네임, 가입 시각, 로그인 유지 기록. 비밀번호와 ${CODE_LIFETIME_MINUTES}분짜리 인증번호는 원래 값을 알 수 없는 형태로만 저장해요.`,
+      text: '이메일 주소, 닉네임, 가입 시각, 로그인 유지 기록. 비밀번호와 인증번호는 원래 값을 알 수 없는 형태로만 저장해요.',
     },
     alerts: {
       title: '알림',
@@ -19,7 +19,7 @@ export const aboutStrings = {
     },
     security: {
       title: '부정 이용 방지',
-      text: '로그인 시도 횟수를 세려고 이메일 주소와 IP 주소를 알아볼 수 없게 바꿔 하루쯤 보관해요.',
+      text: '로그인 시도 횟수를 세려고 이메일 주소와 IP 주소를 알아볼 수 없게 바꿔 약 하루 동안 보관해요. 인증번호만 받고 가입하지 않은 주소는 두 시간 안에 지워요.',
     },
     device: {
       title: '이 휴대폰에만',

@@ -8,7 +8,7 @@ export const alertStrings = {
   sectionLabel: '알림 종류',
   sections: { keywords: '키워드', watches: '가격 알림', history: '받은 알림' },
   guestTitle: '원하는 핫딜을 놓치지 마세요',
-  guestMessage: '로그인하고 키워드나 목표 가격을 정해 두면 올라오는 즉시 알려 드려요.',
+  guestMessage: '키워드나 목표 가격을 정해 두면\n핫딜이 올라올 때 바로 알려 드려요.',
 };
 
 export const keywordStrings = {

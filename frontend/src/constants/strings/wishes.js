@@ -3,6 +3,7 @@ import { formatWon } from '@salgak/common/money';
 export const wishStrings = {
   add: '찜하기',
   remove: '찜 해제',
+  removed: '찜을 해제했어요.',
   showAll: '전체 보기',
   statuses: { ended: '종료', deleted: '삭제된 글', unavailable: '판매처 없음' },
   lowest: '현재 최저가',

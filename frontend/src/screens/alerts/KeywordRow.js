@@ -38,7 +38,7 @@ export function KeywordRow({ keyword }) {
         <ListRow
           title={keyword.text}
           titleColor={isEnabled ? 'text' : 'muted'}
-          badge={<Icon name="pencil" size={12} color="control" />}
+          badge={<Icon name="create-outline" size={14} color="control" />}
           subtitle={joinWithDots(details)}
         />
       </Touchable>

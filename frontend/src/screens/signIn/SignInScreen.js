@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { NewPasswordForm } from '../../components/account/NewPasswordForm';
 import { BrandHeading } from '../../components/art/BrandHeading';
@@ -23,6 +24,7 @@ const CODE_FORMS = { code: CodeSignInForm, passwordReset: PasswordResetForm };
 
 export function SignInScreen({ navigation }) {
   const isSignedIn = useIsSignedIn();
+  const isFocused = useIsFocused();
   const codeRequest = useCodeRequest();
   const [step, setStep] = useState('credentials');
   const CodeForm = CODE_FORMS[step];
@@ -31,11 +33,11 @@ export function SignInScreen({ navigation }) {
   const requestCode = (email, nextStep) =>
     codeRequest.send(email, { onSuccess: () => setStep(nextStep) });
 
-  useHardwareBack(Boolean(CodeForm), showCredentials);
+  useHardwareBack(isFocused && Boolean(CodeForm), showCredentials);
   useEffect(() => finishSignInPrompt, []);
   useEffect(() => {
-    if (isSignedIn) navigation.goBack();
-  }, [isSignedIn, navigation]);
+    if (isSignedIn && isFocused) navigation.goBack();
+  }, [isSignedIn, isFocused, navigation]);
 
   return (
     <Screen header={<StackHeader isModal title={screenTitles.signIn} />}>
