@@ -4,6 +4,7 @@ import { act, configure } from '@testing-library/react-native';
 import { toMerged } from 'es-toolkit';
 import { create } from 'zustand';
 import { queryClient } from '../src/services/queryClient';
+import { finishSignInPrompt } from '../src/services/signInPrompt';
 import { apiMock } from './apiMock';
 
 // The spy records every store, so that each test can start from the initial state.
@@ -32,5 +33,6 @@ beforeEach(async () => {
   queryClient.clear();
   onlineManager.setOnline(true);
   resetStores();
+  finishSignInPrompt();
   await AsyncStorage.clear();
 });
