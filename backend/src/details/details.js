@@ -1,5 +1,6 @@
 import { NotFoundError } from '../core/errors.js';
 import { findDealCards } from '../deals/dealCards.js';
+import { DEAL_NOT_FOUND_MESSAGE } from '../deals/getVisibleDeal.js';
 import { deriveDealBadges } from '../prices/deriveProductState.js';
 import { listCrossPosts } from '../prices/pricing.js';
 import { findProduct } from '../products/queries.js';
@@ -8,7 +9,6 @@ import { assessDeal, assessProduct } from '../verdicts/verdict.js';
 import { listPriorDeals, listRecentDeals } from './pastDeals.js';
 import { findPricedOtherPacks, loadDealPricing, loadProductPricing } from './queries.js';
 
-const DEAL_NOT_FOUND_MESSAGE = '삭제되었거나 없는 핫딜이에요.';
 const NO_HISTORY = { level: null, reason: 'no_history' };
 
 export async function requireProduct(context, productId) {

@@ -1,21 +1,11 @@
+import { USED_LABEL } from '@salgak/common/dealText';
+import { getPriceNote } from '../deals/priceNotes.js';
 import { buildDealOutboundUrl, buildOutboundUrl } from '../prices/affiliateUrls.js';
-import { CONDITION_LABELS } from '../prices/exclusions.js';
 import { getTotalPrice } from '../prices/samples.js';
 
-// A title's own note ("삼성카드 할인가") says more than these.
-const DEFAULT_NOTES = {
-  ...CONDITION_LABELS,
-  no_price: '가격 미확인',
-  foreign_currency: '외화 가격',
-};
-
-const OVERRIDING_NOTES = {
-  zero: '0원 표시',
-  used: '중고·리퍼',
-  sold_out: '품절',
-  outlier: '가격 확인 필요',
-  voided: '잘못된 가격',
-};
+// A card shows these reasons in its price or as a badge. A row has only its note.
+const DEFAULT_NOTES = { no_price: '가격 미확인', foreign_currency: '외화 가격' };
+const OVERRIDING_NOTES = { zero: '0원 표시', used: USED_LABEL, sold_out: '품절' };
 
 function serializePrice({ mallName, price, shippingFee, exclusion, deal }) {
   return {
@@ -24,7 +14,11 @@ function serializePrice({ mallName, price, shippingFee, exclusion, deal }) {
     shippingFee,
     shippingNote: deal?.shippingNote ?? null,
     priceExclusion: exclusion,
-    priceNote: OVERRIDING_NOTES[exclusion] ?? deal?.priceNote ?? DEFAULT_NOTES[exclusion] ?? null,
+    priceNote:
+      OVERRIDING_NOTES[exclusion] ??
+      getPriceNote(exclusion, deal?.priceNote) ??
+      DEFAULT_NOTES[exclusion] ??
+      null,
   };
 }
 

@@ -1,4 +1,4 @@
-export const CONDITION_LABELS = { card: '카드 할인가', membership: '멤버십가' };
+import { CONDITION_LABELS } from '../deals/priceNotes.js';
 
 /**
  * Returns why the price of a deal or a mall observation is excluded from history, or null when it

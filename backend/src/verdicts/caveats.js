@@ -1,6 +1,6 @@
 import { formatWon } from '@salgak/common/money';
 import { toDayNumber } from '../prices/dayNumbers.js';
-import { CONDITION_LABELS } from '../prices/exclusions.js';
+import { CONDITION_LABELS } from '../deals/priceNotes.js';
 import { findLowest } from '../prices/history.js';
 import { isFarFromMedian } from '../prices/outliers.js';
 import { getTotalPrice } from '../prices/samples.js';

@@ -1,6 +1,6 @@
 import { formatWon } from '@salgak/common/money';
 import { compact } from 'es-toolkit';
-import { CONDITION_LABELS } from '../prices/exclusions.js';
+import { CONDITION_LABELS } from '../deals/priceNotes.js';
 import { getTotalPrice } from '../prices/samples.js';
 import {
   describeCheaperSeller,
