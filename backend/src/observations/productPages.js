@@ -1,68 +1,73 @@
 import { subDays } from 'date-fns';
+import { FEED_ID_PREFIX } from '../malls/feeds/parseFeed.js';
 import { identifyMallItem } from '../malls/links/identifyMallItem.js';
 import { LIST_PRICE_ONLY_MALL_IDS } from '../malls/pages/pageParsers.js';
 import { addTargets, describeTarget, RETENTION_DAYS } from './targets.js';
 
 const LIVE_DEAL_DAYS = 3;
 
-/** Leaves out links that name no item, and malls whose pages never give a price. */
-function describeProductPages(links) {
-  return links
-    .map(({ url }) => identifyMallItem(url))
-    .filter((item) => item?.itemKey)
-    .filter(({ itemKey }) => !LIST_PRICE_ONLY_MALL_IDS.includes(itemKey.split(':')[0]))
-    .map(({ canonicalUrl }) => describeTarget('page', canonicalUrl));
+/** LIKE patterns for the keys of items whose page cannot give a price. */
+const UNOBSERVABLE_KEY_PATTERNS = [
+  ...LIST_PRICE_ONLY_MALL_IDS.map((mallId) => `${mallId}:%`),
+  `%:${FEED_ID_PREFIX}%`,
+];
+
+/** The items that live deals link to, and every seller's item of a live or watched product. */
+const PRIORITY_ITEMS_SQL = `
+  WITH live_deals AS (
+    SELECT product_id, mall_item_key AS item_key, coalesce(resolved_shop_url, shop_url) AS url
+    FROM deals WHERE posted_at > $liveSince AND status = 'active'
+  )
+  SELECT item_key, url FROM live_deals WHERE item_key IS NOT NULL
+  UNION ALL
+  SELECT item_key, url FROM seller_offers
+  WHERE checked_at > $retainedSince AND product_id IN (
+    SELECT product_id FROM price_watches UNION SELECT product_id FROM live_deals
+  )`;
+
+function bindPeriods(clock) {
+  const now = clock.now();
+  return { liveSince: subDays(now, LIVE_DEAL_DAYS), retainedSince: subDays(now, RETENTION_DAYS) };
 }
 
-/** Adds a target for each mall item that a recent deal links to and that has none. */
+/** Adds a page target for each item that has none, and has priority or a recent deal. */
 export async function discoverProductPages(context, transaction) {
   const links = await context.db.select(
-    `SELECT DISTINCT ON (mall_item_key) coalesce(resolved_shop_url, shop_url) AS url FROM deals
-     WHERE posted_at > $since AND status <> 'deleted' AND mall_item_key IS NOT NULL
-       AND NOT EXISTS (SELECT FROM observation_targets WHERE item_key = mall_item_key)
-     ORDER BY mall_item_key, posted_at DESC`,
-    { since: subDays(context.clock.now(), RETENTION_DAYS) },
-    transaction,
-  );
-  await addTargets(context, describeProductPages(links), transaction);
-}
-
-function findPriorityLinks({ db, clock }, transaction) {
-  return db.select(
-    `WITH live_deals AS (
-       SELECT product_id, mall_item_key, coalesce(resolved_shop_url, shop_url) AS url FROM deals
-       WHERE posted_at > $liveSince AND status = 'active'
+    `WITH links AS (
+       (${PRIORITY_ITEMS_SQL})
+       UNION ALL
+       SELECT mall_item_key, coalesce(resolved_shop_url, shop_url) FROM deals
+       WHERE posted_at > $retainedSince AND status <> 'deleted' AND mall_item_key IS NOT NULL
      )
-     SELECT url FROM live_deals WHERE mall_item_key IS NOT NULL
+     SELECT url FROM links
+     WHERE item_key NOT LIKE ALL($patterns::text[])
+       AND NOT EXISTS (SELECT FROM observation_targets WHERE item_key = links.item_key)
      UNION
-     SELECT url FROM seller_offers
-     WHERE checked_at > $retainedSince AND product_id IN (
-       SELECT product_id FROM price_watches UNION SELECT product_id FROM live_deals
-     )`,
-    {
-      liveSince: subDays(clock.now(), LIVE_DEAL_DAYS),
-      retainedSince: subDays(clock.now(), RETENTION_DAYS),
-    },
+     -- A new deal may link to another option of an item that has a target already.
+     SELECT coalesce(resolved_shop_url, shop_url) FROM deals
+     WHERE posted_at > $liveSince AND status = 'active'
+       AND mall_item_key NOT LIKE ALL($patterns::text[])`,
+    { ...bindPeriods(context.clock), patterns: UNOBSERVABLE_KEY_PATTERNS },
     transaction,
   );
+  const targets = links
+    .map(({ url }) => identifyMallItem(url))
+    .filter((item) => item?.itemKey)
+    .map(({ canonicalUrl }) => describeTarget('page', canonicalUrl));
+  await addTargets(context, targets, transaction);
 }
 
-/**
- * Gives priority to the pages that live deals link to, and to every seller's page of a product
- * that has a live deal or a watch. A page that gains priority is due at once.
- */
-export async function prioritizeProductPages(context, transaction) {
-  const targets = describeProductPages(await findPriorityLinks(context, transaction));
-  await addTargets(context, targets, transaction);
-  await context.db.execute(
-    `WITH priority_urls AS (SELECT unnest($urls::text[]) AS url), demoted AS (
+/** Updates which pages have priority. A page that gains it is due at once. */
+export async function prioritizeProductPages({ db, clock }, transaction) {
+  await db.execute(
+    `WITH priority_items AS (${PRIORITY_ITEMS_SQL}), demoted AS (
        UPDATE observation_targets AS target SET is_priority = false
        WHERE kind = 'page' AND is_priority
-         AND NOT EXISTS (SELECT FROM priority_urls WHERE url = target.url)
+         AND NOT EXISTS (SELECT FROM priority_items WHERE item_key = target.item_key)
      )
      UPDATE observation_targets SET is_priority = true, due_at = least(due_at, $now)
-     WHERE NOT is_priority AND url IN (SELECT url FROM priority_urls)`,
-    { urls: targets.map((target) => target.url), now: context.clock.now() },
+     WHERE kind = 'page' AND NOT is_priority AND item_key IN (SELECT item_key FROM priority_items)`,
+    { ...bindPeriods(clock), now: clock.now() },
     transaction,
   );
 }

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns';
 import { uniqBy } from 'es-toolkit';
-import { locateItem } from '../malls/links/identifyMallItem.js';
+import { findMall, locateItem } from '../malls/links/identifyMallItem.js';
 import { MAX_URL_LENGTH } from '../malls/mallItem.js';
 
 /** A discovered target or a matched item is forgotten after this long without a price. */
@@ -12,6 +12,13 @@ export function describeTarget(kind, address) {
   const url = new URL(address);
   const { mall, itemKey } = locateItem(url);
   return { kind, url: url.href, host: url.hostname, mallName: mall.name ?? mall.id, itemKey };
+}
+
+/** Returns the name of the target's mall. A feed on the same site gives it its configured name. */
+export function resolveMallName({ MALL_FEEDS }, { kind, url, mallName }) {
+  const getMallId = (address) => findMall(new URL(address)).id;
+  const isSameMall = (feed) => getMallId(feed.url) === getMallId(url);
+  return kind === 'feed' ? mallName : (MALL_FEEDS.find(isSameMall)?.mallName ?? mallName);
 }
 
 /** Adds the targets whose URL is new, due at once. */

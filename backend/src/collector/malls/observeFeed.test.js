@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { createDeal } from '../../../test/deals.js';
 import { setUpObservationTest } from '../../../test/observations.js';
 import { FEED_FORMATS } from '../../malls/feeds/parseFeed.js';
 
@@ -61,6 +62,16 @@ describe('observeFeed', () => {
     malls.removeItem(ramenUrl);
     await observeMalls({ hours: 3 });
     assert.deepEqual(await findPrices(), ['sold_out', 13900, 4900]);
+  });
+
+  it("gives a shop's pages the mall name of its feed", async () => {
+    configureFeed('tea.example');
+    context.config.MALL_FEEDS[0].mallName = '찻집';
+    await createDeal(context, {
+      shopUrl: malls.addItem({ mallName: 'tea.example', name: '보성 녹차 100g', price: 9900 }),
+    });
+    await observeMalls();
+    assert.deepEqual(await findOffers(), [['보성 녹차 100g', '찻집', 9900]]);
   });
 
   it('reports an invalid row and stores the others', async () => {

@@ -9,6 +9,7 @@ import {
   releaseTarget,
   withLeaseRenewal,
 } from '../../observations/targetQueue.js';
+import { resolveMallName } from '../../observations/targets.js';
 import { observeFeed } from './observeFeed.js';
 import { observeListing } from './observeListing.js';
 import { observeProductPage } from './observeProductPage.js';
@@ -58,9 +59,10 @@ async function handleFailure(context, target, error) {
  * the hosts take turns.
  */
 export async function observeHost(context, { host }, { abortSignal }) {
-  const target = await claimTarget(context, host);
-  if (!target) return;
+  const claimedTarget = await claimTarget(context, host);
+  if (!claimedTarget) return;
 
+  const target = { ...claimedTarget, mallName: resolveMallName(context.config, claimedTarget) };
   const observeTarget = () => OBSERVERS[target.kind](context, target, abortSignal);
   await withLeaseRenewal(context, target, observeTarget).then(
     (result) => finishCheck(context, target, result),

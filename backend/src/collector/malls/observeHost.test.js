@@ -6,6 +6,7 @@ import {
   createSimulatorTransport,
 } from '../../../../dev/simulator/transport.js';
 import { createDeals } from '../../../test/deals.js';
+import { runPendingJobs, skipJobDelays } from '../../../test/jobs.js';
 import { setUpObservationTest } from '../../../test/observations.js';
 import { waitUntil } from '../../../test/waitUntil.js';
 import { startJobRunner } from '../../core/jobRunner.js';
@@ -59,6 +60,26 @@ describe('observeHost', () => {
     malls.setFault('쿠팡', null);
     await observeMalls({ minutes: 5 });
     assert.deepEqual(await countOutcomes('쿠팡'), { blocked: 1, ok: 4 });
+  });
+
+  it('postpones a page without counting it while its host is busy', async () => {
+    await addLinkedItems('쿠팡');
+    await observeMalls();
+    await context.db.execute("UPDATE hosts SET available_at = now() + interval '1 hour'");
+    await observeMalls({ days: 1 });
+
+    await context.db.execute('UPDATE hosts SET available_at = now()');
+    await skipJobDelays(context);
+    await runPendingJobs(context, { pools: ['observations'] });
+
+    assert.deepEqual(await countOutcomes('쿠팡'), { ok: 2 });
+  });
+
+  it('checks each page once when several workers share the day', async () => {
+    await addLinkedItems('쿠팡', 5);
+    await addLinkedItems('SSG', 5);
+    await Promise.all([observeMalls(), observeMalls(), observeMalls()]);
+    assert.equal(listRequestedUrls().length, 10);
   });
 
   it('observes other malls while one hangs', async (test) => {

@@ -13,8 +13,8 @@ export function planObservations(context) {
   return context.db.runTransaction(async (transaction) => {
     await acquireLock(context, 'observation-planning', transaction);
     await syncConfiguredTargets(context, transaction);
-    await prioritizeProductPages(context, transaction);
     await discoverProductPages(context, transaction);
+    await prioritizeProductPages(context, transaction);
 
     const hosts = await findDueHosts(context, transaction);
     await enqueueJobs(context, hosts.map(buildHostJob), transaction);

@@ -74,6 +74,15 @@ describe('planObservations', () => {
     assert.deepEqual(listRequestedUrls(), [url]);
   });
 
+  it('checks each option of an item that live deals link to', async () => {
+    const url = malls.addItem({ mallName: '쿠팡', name: WATER, price: 11900 });
+    await createDeal(context, { shopUrl: `${url}?itemId=1` });
+    await observeMalls();
+    await createDeal(context, { shopUrl: `${url}?itemId=2` });
+    await observeMalls();
+    assert.deepEqual(listRequestedUrls(), [`${url}?itemId=1`, `${url}?itemId=2`]);
+  });
+
   it('ignores deals older than 90 days', async () => {
     await addLinkedItem({ daysAgo: 91 });
     await observeMalls();

@@ -7,7 +7,7 @@ import { matchMallItems } from '../../products/matchMallItems.js';
 import { propagateDealChanges, propagatePriceChanges } from '../propagateChanges.js';
 
 // Polls wait for the catalog lock while a batch is matched, so batches stay small.
-const MATCH_BATCH_SIZE = 100;
+const MATCH_BATCH_SIZE = 50;
 
 async function matchItems(context, items, transaction) {
   await lockCatalog(context, transaction);

@@ -31,6 +31,8 @@ const FORMATS = {
 
 export const FEED_FORMATS = Object.keys(FORMATS);
 export const DEFAULT_FEED_ENCODING = 'utf-8';
+/** Marks an item key that is made of the feed's own id, because the link names no item. */
+export const FEED_ID_PREFIX = 'feed-';
 
 function describeIssue({ path: [column], message }, fields) {
   const value = fields[column]?.slice(0, MAX_QUOTED_VALUE_LENGTH) ?? '';
@@ -40,7 +42,7 @@ function describeIssue({ path: [column], message }, fields) {
 /** Shares the key of deals that link to the item, where the shape of the link is known. */
 function buildItemKey({ id, url }) {
   const { mall, itemKey } = locateItem(url);
-  return itemKey ?? `${mall.id}:feed-${encodeURIComponent(id.toWellFormed())}`;
+  return itemKey ?? `${mall.id}:${FEED_ID_PREFIX}${encodeURIComponent(id.toWellFormed())}`;
 }
 
 function describeInvalidRow(fields, issues) {
