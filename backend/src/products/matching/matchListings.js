@@ -6,9 +6,11 @@ import { assignProducts } from './assignProducts.js';
 import { indexListings } from './candidateIndex.js';
 import { buildIndexedLookup } from './indexedLookup.js';
 
+const indexById = (keys) => new Map(keys.map((key) => [key.id, key]));
+
 /** Returns the products that the listings might join. Most candidates are ruled out cheaply. */
 function listReachableProductIds(listings, keys) {
-  const keysById = new Map(keys.map((key) => [key.id, key]));
+  const keysById = indexById(keys);
   const productIds = listings.flatMap(({ keyId, signature, candidateIds, previousProductId }) => {
     // A key keeps the signature of its first listing.
     if (!keysById.has(keyId)) keysById.set(keyId, { signature });
@@ -22,14 +24,18 @@ function listReachableProductIds(listings, keys) {
   return uniq(compact(productIds));
 }
 
-async function loadCatalog({ db }, listings, transaction) {
-  const candidates = await db.select(
-    `SELECT * FROM product_keys
-     WHERE ${buildIndexedLookup('id', '$keyIds::bigint[]')}`,
-    { keyIds: uniq(listings.flatMap(({ keyId, candidateIds }) => [keyId, ...candidateIds])) },
+function findKeys({ db }, keyIds, transaction) {
+  return db.select(
+    `SELECT * FROM product_keys WHERE ${buildIndexedLookup('id', '$keyIds::bigint[]')}`,
+    { keyIds: uniq(keyIds) },
     transaction,
   );
-  const exemplars = await db.select(
+}
+
+async function loadCatalog(context, { listings, ownKeys }, transaction) {
+  const candidateIds = listings.flatMap((listing) => listing.candidateIds);
+  const candidates = [...ownKeys, ...(await findKeys(context, candidateIds, transaction))];
+  const exemplars = await context.db.select(
     `SELECT * FROM product_keys
      WHERE ${buildIndexedLookup('product_id', '$productIds::uuid[]')} AND is_exemplar`,
     { productIds: listReachableProductIds(listings, candidates) },
@@ -37,7 +43,7 @@ async function loadCatalog({ db }, listings, transaction) {
   );
   const keys = uniqBy([...exemplars, ...candidates], (key) => key.id);
   return {
-    keys: new Map(keys.map((key) => [key.id, key])),
+    keys: indexById(keys),
     exemplars: new Map(Object.entries(groupBy(exemplars, (key) => key.productId))),
     newProducts: new Map(),
     extendedProductIds: new Set(),
@@ -60,8 +66,17 @@ async function saveProducts({ db }, { exemplars, newProducts, extendedProductIds
 export async function matchListings(context, listings, transaction) {
   if (listings.length === 0) return [];
   const { db } = context;
-  const indexedListings = await indexListings(context, listings, transaction);
-  const catalog = await loadCatalog(context, indexedListings, transaction);
+  const ownKeys = await findKeys(
+    context,
+    listings.map(({ keyId }) => keyId),
+    transaction,
+  );
+  const indexedListings = await indexListings(
+    context,
+    { listings, storedKeys: indexById(ownKeys) },
+    transaction,
+  );
+  const catalog = await loadCatalog(context, { listings: indexedListings, ownKeys }, transaction);
   const storedKeys = new Map([...catalog.keys].map(([id, key]) => [id, { ...key }]));
 
   const productIds = assignProducts(catalog, indexedListings);
