@@ -80,11 +80,14 @@ export const up = ({ context: sequelize }) =>
     CREATE INDEX deals_newest ON deals (posted_at, sequence);
     CREATE INDEX deals_by_category ON deals (category, posted_at, sequence);
     CREATE INDEX deals_by_mall ON deals (mall_name, posted_at, sequence);
+    CREATE INDEX deals_by_mall_and_category ON deals (mall_name, category, posted_at, sequence);
     CREATE INDEX deals_with_good_verdict ON deals (posted_at, sequence)
       WHERE verdict_level = 'good';
     CREATE INDEX deals_by_product ON deals (product_id, posted_at) WHERE product_id IS NOT NULL;
     CREATE INDEX deals_by_cross_post_group ON deals (cross_post_group_id)
       WHERE cross_post_group_id IS NOT NULL;
-    CREATE INDEX deals_by_text ON deals USING gin (search_grams, tags)
-      WITH (gin_pending_list_limit = 512);
+    CREATE INDEX deals_by_text ON deals USING gin (
+      search_grams, tags, (ARRAY[mall_name]), (ARRAY[category]),
+      (ARRAY[date_trunc('month', posted_at AT TIME ZONE 'UTC')])
+    ) WITH (gin_pending_list_limit = 512);
   `);

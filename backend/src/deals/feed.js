@@ -3,38 +3,16 @@ import { subHours } from 'date-fns';
 import { buildPage } from '../core/pagination.js';
 import { DEAL_CARD_COLUMNS } from './dealCards.js';
 import { buildFeedFilter } from './feedFilter.js';
+import { findNewestRows } from './newestRows.js';
 
-const RECENT_SCAN_ROW_COUNT = 2000;
 const POPULAR_WINDOW_HOURS = 24;
 const POPULARITY = '(2 * (upvotes - coalesce(downvotes, 0)) + source_comments)';
-const NEWEST_FIRST = 'ORDER BY posted_at DESC, sequence DESC';
 
 async function getLatestSequence({ db }) {
   const [{ sequence }] = await db.select(
     'SELECT coalesce(max(sequence), 0) AS sequence FROM deals',
   );
   return sequence;
-}
-
-async function findNewestRows({ db }, { cursor, limit, ...filters }, snapshot) {
-  const { condition, textCondition, bind } = buildFeedFilter(filters, snapshot);
-  const afterCursor = cursor ? '(posted_at, sequence) < ($postedAt, $sequence)' : 'true';
-  const selectFrom = (relation) =>
-    db.select(
-      `SELECT ${DEAL_CARD_COLUMNS} FROM ${relation} AS deal
-       WHERE ${afterCursor} AND ${condition} ${NEWEST_FIRST} LIMIT $rowCount`,
-      { ...cursor, ...bind, rowCount: limit + 1 },
-    );
-
-  if (!textCondition) return selectFrom('deals');
-
-  // The planner cannot tell common words from rare ones. A common word fills the page from the
-  // newest rows; any other goes through the GIN index, which OFFSET 0 keeps the planner to.
-  const recentRows = await selectFrom(
-    `(SELECT * FROM deals WHERE ${afterCursor} ${NEWEST_FIRST} LIMIT ${RECENT_SCAN_ROW_COUNT})`,
-  );
-  if (recentRows.length > limit) return recentRows;
-  return selectFrom(`(SELECT * FROM deals WHERE ${textCondition} OFFSET 0)`);
 }
 
 function findPopularRows({ db, clock }, { cursor, limit, ...filters }, snapshot) {
