@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { defineListVariable } from '../core/listVariable.js';
 import { findSiteByUrl } from './sites.js';
 
 export const DEFAULT_OFFER_PAGE_URLS = [
@@ -14,9 +15,5 @@ const offerPageUrlSchema = z
   .refine(findSiteByUrl, 'expected the URL of a site in backend/src/codes/sites.js');
 
 export const codeConfigShape = {
-  OFFER_PAGE_URLS: z
-    .string()
-    .transform((text) => (text === 'none' ? [] : text.trim().split(/[\s,]+/)))
-    .pipe(z.array(offerPageUrlSchema))
-    .default(DEFAULT_OFFER_PAGE_URLS),
+  OFFER_PAGE_URLS: defineListVariable(offerPageUrlSchema).default(DEFAULT_OFFER_PAGE_URLS),
 };

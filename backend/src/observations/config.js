@@ -1,6 +1,7 @@
 import iconv from 'iconv-lite';
 import { z } from 'zod';
 import { defineJsonVariable } from '../core/jsonVariable.js';
+import { defineListVariable } from '../core/listVariable.js';
 import { DEFAULT_FEED_ENCODING, FEED_FORMATS } from '../malls/feeds/parseFeed.js';
 import { findListingParser } from '../malls/pages/pageParsers.js';
 
@@ -37,10 +38,6 @@ const feedSchema = z.strictObject({
 });
 
 export const observationConfigShape = {
-  MALL_LISTING_URLS: z
-    .string()
-    .transform((text) => (text === 'none' ? [] : text.trim().split(/[\s,]+/)))
-    .pipe(z.array(listingUrlSchema))
-    .default(DEFAULT_LISTING_URLS),
+  MALL_LISTING_URLS: defineListVariable(listingUrlSchema).default(DEFAULT_LISTING_URLS),
   MALL_FEEDS: defineJsonVariable(z.array(feedSchema)).default([]),
 };

@@ -59,15 +59,17 @@ export async function discoverProductPages(context, transaction) {
 
 /** Updates which pages have priority. A page that gains it is due at once. */
 export async function prioritizeProductPages({ db, clock }, transaction) {
+  // A join would be planned on statistics from before discovery, and can then be quadratic.
+  const items = await db.select(
+    `SELECT DISTINCT item_key FROM (${PRIORITY_ITEMS_SQL}) AS items`,
+    bindPeriods(clock),
+    transaction,
+  );
   await db.execute(
-    `WITH priority_items AS (${PRIORITY_ITEMS_SQL}), demoted AS (
-       UPDATE observation_targets AS target SET is_priority = false
-       WHERE kind = 'page' AND is_priority
-         AND NOT EXISTS (SELECT FROM priority_items WHERE item_key = target.item_key)
-     )
-     UPDATE observation_targets SET is_priority = true, due_at = least(due_at, $now)
-     WHERE kind = 'page' AND NOT is_priority AND item_key IN (SELECT item_key FROM priority_items)`,
-    { ...bindPeriods(clock), now: clock.now() },
+    `UPDATE observation_targets SET is_priority = NOT is_priority,
+       due_at = CASE WHEN is_priority THEN due_at ELSE least(due_at, $now) END
+     WHERE kind = 'page' AND is_priority <> (item_key = ANY($itemKeys::text[]))`,
+    { itemKeys: items.map((item) => item.itemKey), now: clock.now() },
     transaction,
   );
 }

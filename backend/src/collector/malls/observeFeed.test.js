@@ -85,12 +85,14 @@ describe('observeFeed', () => {
     assert.deepEqual(await countOutcomes(MALL), { ok: 2, 'invalid-row': 1 });
   });
 
-  it('does not withdraw an item because its row is invalid', async () => {
-    await observeFirstDay();
-    malls.setFeedEditor(MALL, (text) => text.replace('13900', '전화문의'));
-    await observeMalls({ days: 1 });
-    assert.deepEqual(await findPrices(), [11900, 13900, 4900]);
-  });
+  for (const invalidPrice of ['전화문의', '13\t900']) {
+    it(`does not withdraw an item whose price is ${JSON.stringify(invalidPrice)}`, async () => {
+      await observeFirstDay();
+      malls.setFeedEditor(MALL, (text) => text.replace('13900', invalidPrice));
+      await observeMalls({ days: 1 });
+      assert.deepEqual(await findPrices(), [11900, 13900, 4900]);
+    });
+  }
 
   const cuts = {
     'inside a row': (text) => text.slice(0, text.indexOf('13900') + 2),

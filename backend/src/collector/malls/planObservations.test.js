@@ -60,6 +60,14 @@ describe('planObservations', () => {
     assert.deepEqual(await findOffers(), [[WATER, 'SSG', 9900]]);
   });
 
+  it('returns to daily checks once the deal is three days old', async () => {
+    const url = await addLinkedItem();
+    await observeMalls();
+    await observeMalls({ days: 3 });
+    await observeMalls({ hours: 3 });
+    assert.deepEqual(listRequestedUrls(), [url, url]);
+  });
+
   it('catches up with one check after days without a worker', async () => {
     const url = await addLinkedItem({ daysAgo: 10 });
     await observeMalls();

@@ -11,6 +11,7 @@ import { readTsvRows } from './tsvRows.js';
 import { readXmlRows } from './xmlRows.js';
 
 const MAX_QUOTED_VALUE_LENGTH = 60;
+const UNUSABLE_ITEM_MESSAGE = `expected a title and a link of at most ${MAX_URL_LENGTH} characters`;
 
 // Naver EP has no quoting, so a quotation mark is data there.
 const NAVER_TSV = { requiredColumns: ['id', 'title', 'price_pc', 'link'], isQuoted: false };
@@ -45,33 +46,32 @@ function buildItemKey({ id, url }) {
   return itemKey ?? `${mall.id}:${FEED_ID_PREFIX}${encodeURIComponent(id.toWellFormed())}`;
 }
 
-function describeInvalidRow(fields, issues) {
+function describeInvalidRow({ line, fields }, error) {
   const url = parseHttpUrl(fields.link);
-  return {
-    error: issues.map((issue) => describeIssue(issue, fields)).join('; '),
-    ...(url && fields.id && { itemKey: buildItemKey({ id: fields.id, url }) }),
-  };
+  return { line, error, itemKey: url && buildItemKey({ id: fields.id ?? '', url }) };
 }
 
-function parseFields(fields, schema) {
-  const { data, error } = schema.safeParse(fields);
-  if (error) return describeInvalidRow(fields, error.issues);
+function parseRow(row, schema) {
+  if (row.error) return describeInvalidRow(row, row.error);
+
+  const { data, error } = schema.safeParse(row.fields);
+  if (error) {
+    const messages = error.issues.map((issue) => describeIssue(issue, row.fields));
+    return describeInvalidRow(row, messages.join('; '));
+  }
 
   const item = createMallItem({ ...data, url: data.url.href, itemKey: buildItemKey(data) });
-  if (item) return { item };
-  return { error: `expected a visible title and a link of at most ${MAX_URL_LENGTH} characters` };
+  return item ? { line: row.line, item } : describeInvalidRow(row, UNUSABLE_ITEM_MESSAGE);
 }
 
 /**
  * Parses a product feed from an async iterable of Buffers, in constant memory. Yields
- * `{ line, item }` for each valid row and `{ line, error, itemKey? }` for each invalid one. Throws
+ * `{ line, item }` for each valid row and `{ line, error, itemKey }` for each invalid one. Throws
  * a `FeedError` if the feed is malformed or cut off. `now` decides whether a sale price applies.
  */
 export async function* parseFeed(chunks, { format, encoding = DEFAULT_FEED_ENCODING, now }) {
   const { readRows, createSchema } = FORMATS[format];
   const schema = createSchema(now);
   const textStream = pipeline(chunks, iconv.decodeStream(encoding), noop);
-  for await (const { line, fields, error } of readRows(textStream)) {
-    yield error ? { line, error } : { line, ...parseFields(fields, schema) };
-  }
+  for await (const row of readRows(textStream)) yield parseRow(row, schema);
 }

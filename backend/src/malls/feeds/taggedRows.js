@@ -12,8 +12,8 @@ const COLUMNS_BY_TAG = new Map([
 ]);
 
 /**
- * Reads the old Naver EP format, which has one `<<<tag>>>value` a line. Yields `{ line, fields }`
- * with the column names of EP 3.0, or `{ line, error }`.
+ * Reads the old Naver EP format, which has one `<<<tag>>>value` a line. Yields
+ * `{ line, fields, error? }` with the column names of EP 3.0.
  */
 export async function* readTaggedRows(textStream) {
   let row = null;
@@ -22,7 +22,7 @@ export async function* readTaggedRows(textStream) {
     const tag = cells[0].trim();
     const value = cells.slice(1).join('>>>').trim();
     if (tag === '<<<begin') {
-      if (row) yield { line: row.line, error: 'expected <<<ftend>>> before the next <<<begin>>>' };
+      if (row) yield { ...row, error: 'expected <<<ftend>>> before the next <<<begin>>>' };
       row = { line, fields: {} };
       hasRows = true;
     } else if (row && tag === '<<<ftend') {

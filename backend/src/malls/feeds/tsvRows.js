@@ -28,7 +28,10 @@ function parseHeader({ line, cells }, requiredColumns) {
 
 function parseRow({ line, cells }, columns) {
   if (cells.length < columns.length || countFilledColumns(cells) > columns.length) {
-    return { line, error: `expected ${columns.length} columns, got ${cells.length}` };
+    // The cells are shifted, but these two usually still tell which item the row is about.
+    const link = cells.find((cell) => cell.startsWith('http'));
+    const fields = { id: cells[columns.indexOf('id')], link };
+    return { line, fields, error: `expected ${columns.length} columns, got ${cells.length}` };
   }
   const fields = {};
   columns.forEach((column, index) => {
@@ -38,7 +41,7 @@ function parseRow({ line, cells }, columns) {
   return { line, fields };
 }
 
-/** Yields `{ line, fields }` or `{ line, error }` for each row under the header. */
+/** Yields `{ line, fields, error? }` for each row under the header. */
 export async function* readTsvRows(textStream, { requiredColumns, isQuoted }) {
   let columns;
   let lastRecord;

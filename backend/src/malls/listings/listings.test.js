@@ -33,6 +33,11 @@ describe('G마켓 listing', () => {
     assert.equal(parseItems([item, item]).length, 1);
   });
 
+  it('marks an assortment as a from-price', () => {
+    const [assortment] = parseItems([{ ...item, goodsName: '봄 신상 셔츠/원피스/자켓/바지' }]);
+    assert.equal(assortment.isFromPrice, true);
+  });
+
   it('skips a rental', () => {
     assert.deepEqual(parseItems([{ ...item, itemPriceType: 'Rental' }]), []);
   });

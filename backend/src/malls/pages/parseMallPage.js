@@ -1,9 +1,12 @@
 import { compact, uniqBy } from 'es-toolkit';
 import { loadHtml } from '../../core/http/loadHtml.js';
 import { identifyMallItem } from '../links/identifyMallItem.js';
-import { createMallItem } from '../mallItem.js';
+import { cleanName, createMallItem } from '../mallItem.js';
 import { isBlockPage } from './isBlockPage.js';
 import { findListingParser, findProductParser } from './pageParsers.js';
+
+// A card shows no options, so only a name such as "티셔츠/원피스/자켓/바지" tells of an assortment.
+const ASSORTMENT_NAME = /(\/[^/]+){3}|선택 ?구매|골라 ?담기/;
 
 /** A body that is cut inside "19,900" must not yield a price of 19. */
 function dropUnterminatedText(body) {
@@ -13,7 +16,8 @@ function dropUnterminatedText(body) {
 function createListingItems(cards) {
   const items = cards.map((card) => {
     const { itemKey, canonicalUrl } = identifyMallItem(card.url) ?? {};
-    return itemKey && createMallItem({ ...card, itemKey, url: canonicalUrl });
+    const isFromPrice = card.isFromPrice || ASSORTMENT_NAME.test(cleanName(card.name));
+    return itemKey && createMallItem({ ...card, itemKey, url: canonicalUrl, isFromPrice });
   });
   return uniqBy(compact(items), (item) => item.itemKey);
 }
