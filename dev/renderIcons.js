@@ -2,6 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
+import { LAUNCH_OPTIONS } from '../e2e/support/browser.js';
 
 const ASSETS_URL = new URL('../frontend/assets/', import.meta.url);
 const BRAND_GRADIENT = 'linear-gradient(160deg, #14958A, #0B5F59)';
@@ -21,9 +22,7 @@ function buildIconPage(markSvg, { markScale, background = 'none', filter = 'none
 }
 
 const markSvg = await readFile(new URL('mark.svg', ASSETS_URL), 'utf8');
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-});
+const browser = await chromium.launch(LAUNCH_OPTIONS);
 
 for (const { fileName, size, ...appearance } of ICONS) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });

@@ -7,5 +7,5 @@ module.exports = {
   scheme: expo.scheme,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { lang: 'ko', output: 'single' },
+  web: { lang: 'ko', output: 'single', favicon: '../../frontend/assets/icon.png' },
 };

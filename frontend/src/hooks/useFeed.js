@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
-import { useMemo } from 'react';
 import { fetchDeals, fetchMalls, fetchNewDealCount, fetchSources } from '../services/dealsApi';
 import { cacheNewestDeals } from '../services/feedCache';
 import { useFeedCacheStore } from '../stores/feedCacheStore';
@@ -55,10 +54,7 @@ export function useFeed(filters) {
 
   const storedDeals = useFeedCacheStore((state) => state.deals);
   const isUnavailable = !query.data && query.errorUpdateCount > 0;
-  const cachedDeals = useMemo(
-    () => (isUnavailable ? filterDeals(storedDeals, filters) : undefined),
-    [isUnavailable, storedDeals, filters],
-  );
+  const cachedDeals = isUnavailable ? filterDeals(storedDeals, filters) : undefined;
 
   async function refresh() {
     const options = buildFeedOptions(filters, { keepsSnapshot: false });

@@ -7,7 +7,7 @@ import {
 } from 'date-fns/constants';
 import { timeStrings } from '../constants/strings/time';
 
-/** Returns "11월 22일" within the current Korean year, and "2025. 11. 22." otherwise. */
+/** Returns "11월 22일" within the current Korean year, and "25년 11월 22일" otherwise. */
 export function formatDate(time, now = Date.now()) {
   const isThisYear = formatKoreanTime(time, 'yyyy') === formatKoreanTime(now, 'yyyy');
   const pattern = isThisYear ? timeStrings.monthDayPattern : timeStrings.fullDatePattern;

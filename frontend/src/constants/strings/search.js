@@ -10,8 +10,6 @@ export const searchStrings = {
   noResultsTitle: '찾는 핫딜이 아직 없어요',
   noResultsMessage: '단어를 줄이거나 다른 이름으로 찾아보세요.',
   trackedProducts: '가격 추적 상품',
-  moreProducts: (count) => `${count}개 더 보기`,
-  fewerProducts: '접기',
   lowestEver: (price) => `역대 최저 ${price}`,
   currentLowest: (price) => `지금 ${price}`,
   unknownLinkTitle: '아직 추적하지 않는 상품이에요',

@@ -6,5 +6,5 @@ export const timeStrings = {
   today: '오늘',
   yesterday: '어제',
   monthDayPattern: 'M월 d일',
-  fullDatePattern: 'yyyy. M. d.',
+  fullDatePattern: 'yy년 M월 d일',
 };

@@ -7,6 +7,8 @@ import { getCurrentRoute } from '../../../test/render';
 import { queryClient } from '../../services/queryClient';
 import { useFeedCacheStore } from '../../stores/feedCacheStore';
 
+jest.useFakeTimers();
+
 describe('FeedScreen', () => {
   it('shows a skeleton while the first page loads', async () => {
     apiMock.onGet('/deals').reply(() => new Promise(() => {}));

@@ -45,6 +45,6 @@ export function FilterBar() {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  bar: { paddingTop: spacing.sm },
+  bar: { paddingTop: spacing.sm, paddingBottom: 2 },
   categories: { flexDirection: 'row', gap: 6 },
 }));

@@ -7,6 +7,8 @@ import { itOnAndroid, pressHardwareBack } from '../../../test/hardwareBack';
 
 const MALLS = ['쿠팡', 'G마켓', ...range(20).map((index) => `상점 ${index}`), '아이허브'];
 
+jest.useFakeTimers();
+
 describe('feed filters', () => {
   beforeEach(async () => {
     apiMock.onGet('/deals').reply(200, buildFeedPage([]));

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatWon } from '@salgak/common/money';
-import { useState } from 'react';
 import { Picture } from '../../components/art/Picture';
-import { TextButton } from '../../components/controls/TextButton';
+import { ExpandableSection } from '../../components/layout/ExpandableSection';
 import { ListRow } from '../../components/layout/ListRow';
-import { Section } from '../../components/layout/Section';
 import { searchStrings } from '../../constants/strings/search';
 import { joinWithDots } from '../../utils/joinText';
 
@@ -19,30 +17,15 @@ function describePrices({ currentLowest, lowestEver }) {
 
 export function ProductMatches({ products }) {
   const navigation = useNavigation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleProducts = isExpanded ? products : products.slice(0, COLLAPSED_PRODUCT_COUNT);
-  const extraCount = products.length - COLLAPSED_PRODUCT_COUNT;
 
   return (
-    <Section
+    <ExpandableSection
       title={searchStrings.trackedProducts}
-      action={
-        extraCount > 0 && (
-          <TextButton
-            label={
-              isExpanded ? searchStrings.fewerProducts : searchStrings.moreProducts(extraCount)
-            }
-            trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
-            aria-expanded={isExpanded}
-            onPress={() => setIsExpanded(!isExpanded)}
-          />
-        )
-      }
+      collapsedCount={COLLAPSED_PRODUCT_COUNT}
     >
-      {visibleProducts.map((product) => (
+      {products.map((product) => (
         <ListRow
           key={product.id}
-          testID="product-match"
           leading={
             <Picture
               uri={product.imageUrl}
@@ -56,6 +39,6 @@ export function ProductMatches({ products }) {
           onPress={() => navigation.navigate('ProductPrice', { id: product.id })}
         />
       ))}
-    </Section>
+    </ExpandableSection>
   );
 }

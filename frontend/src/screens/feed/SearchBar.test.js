@@ -18,6 +18,8 @@ const getInput = () => screen.getByLabelText('핫딜 검색');
 const getRecentQueries = () => useRecentSearchStore.getState().queries;
 const submitSearch = (text) => userEvent.type(getInput(), text, { submitEditing: true });
 
+jest.useFakeTimers();
+
 describe('feed search', () => {
   beforeEach(async () => {
     useRecentSearchStore.setState({ queries: ['햇반', 'SSD'] });

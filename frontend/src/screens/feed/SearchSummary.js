@@ -13,7 +13,7 @@ export function SearchSummary({ query }) {
 
   return (
     <View style={styles.summary}>
-      {products.length > 0 && <ProductMatches products={products} />}
+      <ProductMatches products={products} />
       <View style={styles.titleRow}>
         <AppText
           role="heading"
