@@ -4,6 +4,7 @@ import { createErrorHandler } from './core/errorHandler.js';
 import { NotFoundError } from './core/errors.js';
 import { createRequestLogger } from './core/requestLogger.js';
 import { parseJsonBody, parseQueryString } from './core/requestParsers.js';
+import { createRequestTimer } from './metrics/requestTimer.js';
 import { createRouters } from './routes.js';
 
 export function createApp(context) {
@@ -12,6 +13,7 @@ export function createApp(context) {
   app.set('query parser', parseQueryString);
 
   app.use(createRequestLogger(context));
+  app.use(createRequestTimer(context));
   app.use(helmet());
   app.use(parseJsonBody);
   app.use(createRouters(context));

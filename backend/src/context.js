@@ -1,6 +1,7 @@
 import { systemClock } from './core/clock.js';
 import { createDatabase } from './core/database.js';
 import { createLogger } from './core/logger.js';
+import { createMetrics } from './metrics/createMetrics.js';
 import { defineModels } from './models.js';
 
 /** Builds the dependencies that every process has. `services` adds to them or replaces them. */
@@ -10,6 +11,7 @@ export function createContext(config, services = {}) {
     db: createDatabase(config, defineModels),
     clock: systemClock,
     logger: services.logger ?? createLogger(config),
+    metrics: createMetrics(),
     ...services,
   };
 }

@@ -30,6 +30,7 @@ export async function findHistoryPage({ db, clock }, userId, { cursor, limit }) 
 export function findAlertsToPush({ db }, alertIds) {
   return db.select(
     `SELECT alert.id, user_id, deal_id, alert.product_id, alert.title, summary, reason, alert.price,
+       sent_at,
        coalesce(deal.status = 'active', product.current_lowest <= alert.price, false) AS is_on_sale
      FROM ${ALERTS_WITH_SUBJECTS}
      WHERE alert.id = ANY($alertIds::uuid[]) AND digest_due_at IS NULL`,

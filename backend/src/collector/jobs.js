@@ -2,6 +2,7 @@ import { accountJobs } from './accounts/jobs.js';
 import { alertJobs } from './alerts/jobs.js';
 import { boardJobs } from './boards/jobs.js';
 import { codeJobs } from './codes/jobs.js';
+import { maintenanceJobs } from './maintenance/jobs.js';
 import { mallJobs } from './malls/jobs.js';
 import { priceJobs } from './prices/jobs.js';
 
@@ -13,4 +14,5 @@ export const jobs = [
   ...alertJobs,
   ...mallJobs,
   ...priceJobs,
+  ...maintenanceJobs,
 ];

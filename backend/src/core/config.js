@@ -13,10 +13,19 @@ export const baseConfigShape = {
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 };
 
+const createTimeoutSchema = (minimumMs) => z.coerce.number().pipe(z.int32().min(minimumMs));
+
 export const httpServerConfigShape = {
+  // Below the app's request timeout, so that the app receives a 503.
+  DATABASE_TIMEOUT_MS: createTimeoutSchema(0).default(10_000),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(4000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+};
+
+export const jobRunnerConfigShape = {
+  DATABASE_TIMEOUT_MS: createTimeoutSchema(0).default(60_000),
+  HEARTBEAT_TIMEOUT_MS: createTimeoutSchema(1000).default(60_000),
 };
 
 const describeMissingValue = (issue) => (issue.input === undefined ? 'is required' : undefined);

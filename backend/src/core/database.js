@@ -1,19 +1,31 @@
 import { camelCase, mapKeys, memoize } from 'es-toolkit';
-import { QueryTypes, Sequelize } from 'sequelize';
+import pg from 'pg';
+import { ConnectionError, DatabaseError, QueryTypes, Sequelize } from 'sequelize';
+import { createConnectionOptions } from './connectionOptions.js';
 
 const DEADLOCK_DETECTED = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 3;
-const CONNECTION_TIMEOUT_MS = 10_000;
+// SQLSTATEs: connection exception, insufficient resources, operator intervention (which includes a
+// statement timeout), a read-only standby and an idle-in-transaction timeout.
+const UNAVAILABLE_STATE_PATTERN = /^(08|53|57|25006|25P03)/;
 
 const toFieldName = memoize(camelCase);
 
+/** Tells an outage or an overload of the database from a defect in a query. */
+export function isDatabaseUnavailable(error) {
+  if (!(error instanceof DatabaseError)) return error instanceof ConnectionError;
+  const isServerReply = error.parent instanceof pg.DatabaseError;
+  return !isServerReply || UNAVAILABLE_STATE_PATTERN.test(error.parent.code);
+}
+
 /** Opens a connection pool. `defineModels(sequelize)` returns the models to expose by name. */
 export function createDatabase(config, defineModels) {
+  const timeoutMs = config.DATABASE_TIMEOUT_MS ?? 0;
   const sequelize = new Sequelize(config.DATABASE_URL, {
     logging: false,
     define: { underscored: true, timestamps: false },
-    pool: { max: config.DATABASE_POOL_SIZE },
-    dialectOptions: { connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true },
+    pool: { max: config.DATABASE_POOL_SIZE, ...(timeoutMs > 0 && { acquire: timeoutMs }) },
+    dialectOptions: createConnectionOptions(timeoutMs),
   });
 
   /** Runs SQL with named `$bind` parameters and returns its rows with camelCase keys. */
@@ -38,6 +50,18 @@ export function createDatabase(config, defineModels) {
     }
   }
 
-  const close = () => sequelize.close();
-  return { ...defineModels(sequelize), sequelize, select, execute, runTransaction, close };
+  /** Opens the same database on connections of its own. `overrides` replaces config values. */
+  function openSeparatePool(overrides) {
+    return createDatabase({ ...config, ...overrides }, defineModels);
+  }
+
+  return {
+    ...defineModels(sequelize),
+    sequelize,
+    select,
+    execute,
+    runTransaction,
+    openSeparatePool,
+    close: () => sequelize.close(),
+  };
 }

@@ -1,4 +1,4 @@
-import { ConnectionError } from 'sequelize';
+import { isDatabaseUnavailable } from './database.js';
 import { ApiError, ValidationError } from './errors.js';
 
 function toApiError(error) {
@@ -11,7 +11,7 @@ function toApiError(error) {
     return new ValidationError('요청 형식이 올바르지 않아요.');
   }
   const message = '일시적인 문제가 생겼어요. 잠시 후 다시 시도해 주세요.';
-  return error instanceof ConnectionError
+  return isDatabaseUnavailable(error)
     ? new ApiError({ status: 503, code: 'unavailable', message })
     : new ApiError({ status: 500, code: 'internal_error', message });
 }

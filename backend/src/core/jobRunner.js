@@ -1,34 +1,34 @@
-import { EventEmitter } from 'node:events';
-import { groupBy } from 'es-toolkit';
-import { parseCronItem, run } from 'graphile-worker';
-import pg from 'pg';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { groupBy, throttle } from 'es-toolkit';
+import { parseCronItem } from 'graphile-worker';
 import { startHeartbeat } from './heartbeat.js';
 import {
-  createQueueOptions,
+  ALERT_POOLS,
   createTaskList,
   DEFAULT_MAX_ATTEMPTS,
   enqueueJobs,
   POOL_CONCURRENCY,
 } from './jobs.js';
+import { startQueueSession } from './queueSession.js';
 
-const SHARED_QUEUE_CONNECTION_COUNT = 5;
-
-// Each job pool holds one connection to listen for new jobs. The others claim and complete jobs;
-// the jobs themselves use `context.db`.
-function createQueueConnectionPool({ config, logger }, jobPoolCount) {
-  const pgPool = new pg.Pool({
-    connectionString: config.DATABASE_URL,
-    max: jobPoolCount + SHARED_QUEUE_CONNECTION_COUNT,
-    keepAlive: true,
-  });
-  const logError = (error) => logger.warn({ err: error }, 'queue connection failed');
-  pgPool.on('error', logError);
-  pgPool.on('connect', (client) => client.on('error', logError));
-  return pgPool;
-}
+const RESTART_DELAY_MS = 2000;
+// A heartbeat on a dead connection must fail early enough for the next one to arrive in time.
+const QUERY_TIMEOUTS_PER_HEARTBEAT_TIMEOUT = 3;
 
 function toCronItem({ name, cron, maxAttempts = DEFAULT_MAX_ATTEMPTS }) {
   return parseCronItem({ task: name, match: cron, options: { jobKey: name, maxAttempts } });
+}
+
+function buildPoolOptions(context, { jobs, alertDb }) {
+  return Object.entries(groupBy(jobs, (job) => job.pool)).map(([pool, poolJobs]) => {
+    const poolContext = ALERT_POOLS.includes(pool) ? { ...context, db: alertDb } : context;
+    return {
+      concurrency: POOL_CONCURRENCY[pool],
+      taskList: createTaskList(poolContext, poolJobs),
+      parsedCronItems: poolJobs.filter((job) => job.cron).map(toCronItem),
+    };
+  });
 }
 
 /** Enqueues each scheduled job once. They do only what is due, so this makes up for downtime. */
@@ -39,36 +39,68 @@ export function enqueueScheduledJobs(context, jobs) {
   return enqueueJobs(context, scheduledJobs);
 }
 
+/** The throttle keeps a flapping database from turning into a flood of polls. */
+function createScheduleTrigger(context, jobs, signal) {
+  const { config, logger } = context;
+  const logFailure = (error) =>
+    logger.warn({ reason: error.message }, 'enqueueing the scheduled jobs failed');
+  const triggerSchedule = () => enqueueScheduledJobs(context, jobs).catch(logFailure);
+  return throttle(triggerSchedule, config.HEARTBEAT_TIMEOUT_MS, { signal });
+}
+
+/** Replaces each session that fails. Resolves once `signal` has aborted and all have stopped. */
+async function superviseSessions({ logger, metrics }, { firstSession, startSession, signal }) {
+  const aborted = once(signal, 'abort');
+  // A new session does not wait for the jobs of the failed one, which can take minutes.
+  const pendingStops = new Set();
+  for (let session = firstSession; ; session = await startSession()) {
+    const reason = await Promise.race([session.failure, aborted]);
+    const pendingStop = session.stop().finally(() => pendingStops.delete(pendingStop));
+    pendingStops.add(pendingStop);
+    if (signal.aborted) break;
+
+    logger.warn({ reason }, 'job queue failed, restarting');
+    metrics.queueRestarts.inc();
+    await Promise.race([sleep(RESTART_DELAY_MS), aborted]);
+    if (signal.aborted) break;
+  }
+  await Promise.all(pendingStops);
+}
+
 /**
- * Runs `jobs`, each in its pool, and enqueues the scheduled ones. `stopped` settles as soon as any
- * pool ends, so that the process can exit instead of running with a pool missing.
+ * Runs `jobs`, each in its pool, until `stop` is called, also across database outages. The
+ * scheduled jobs additionally run at the start and after each recovery.
  */
 export async function startJobRunner(context, jobs) {
-  const jobsByPool = Object.entries(groupBy(jobs, (job) => job.pool));
-  const pgPool = createQueueConnectionPool(context, jobsByPool.length);
-  const poolIds = [];
-
-  function startPool([poolName, poolJobs]) {
-    const events = new EventEmitter();
-    events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
-    return run({
-      ...createQueueOptions(context, pgPool),
-      events,
-      concurrency: POOL_CONCURRENCY[poolName],
-      taskList: createTaskList(context, poolJobs),
-      parsedCronItems: poolJobs.filter((job) => job.cron).map(toCronItem),
-    });
-  }
-
-  const runners = await Promise.all(jobsByPool.map(startPool));
-  const stopHeartbeat = await startHeartbeat(context, poolIds);
+  const { config, db } = context;
   await enqueueScheduledJobs(context, jobs);
 
-  async function stop() {
-    await Promise.allSettled(runners.map((runner) => runner.stop()));
-    stopHeartbeat();
-    await pgPool.end();
+  const timeoutMs = Math.ceil(config.HEARTBEAT_TIMEOUT_MS / QUERY_TIMEOUTS_PER_HEARTBEAT_TIMEOUT);
+  const alertDb = db.openSeparatePool();
+  const controlDb = db.openSeparatePool({ DATABASE_POOL_SIZE: 1, DATABASE_TIMEOUT_MS: timeoutMs });
+  const controlContext = { ...context, db: controlDb };
+  const poolOptions = buildPoolOptions(context, { jobs, alertDb });
+
+  const controller = new AbortController();
+  const { signal } = controller;
+  const triggerSchedule = createScheduleTrigger(controlContext, jobs, signal);
+  const heartbeat = startHeartbeat(controlContext, triggerSchedule);
+
+  async function startSession() {
+    const { poolIds, failure, stop } = await startQueueSession(context, { poolOptions, timeoutMs });
+    await heartbeat.addPools(poolIds);
+    return { failure, stop: () => stop().then(() => heartbeat.removePools(poolIds)) };
   }
 
-  return { stop, stopped: Promise.race(runners.map((runner) => runner.promise)) };
+  const firstSession = await startSession();
+  const supervision = superviseSessions(context, { firstSession, startSession, signal });
+
+  async function stopRunner() {
+    controller.abort();
+    await supervision;
+    heartbeat.stop();
+    await Promise.all([alertDb.close(), controlDb.close()]);
+  }
+
+  return { stop: stopRunner };
 }

@@ -21,6 +21,9 @@ export const POOL_CONCURRENCY = {
   maintenance: 2,
 };
 
+/** These pools share database connections that no collecting job can occupy. */
+export const ALERT_POOLS = ['alerts', 'iosPushes', 'androidPushes'];
+
 export const DEFAULT_MAX_ATTEMPTS = 10;
 
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
@@ -38,7 +41,14 @@ export function createQueueOptions({ config, logger }, pgPool) {
 
 export function createTaskList(context, jobs) {
   const createTask = (job) => async (payload, helpers) => {
-    await job.run(context, payload, helpers);
+    const stopTimer = context.metrics.jobDuration.startTimer({ task: job.name });
+    try {
+      await job.run(context, payload, helpers);
+      stopTimer({ outcome: 'success' });
+    } catch (error) {
+      stopTimer({ outcome: 'failure' });
+      throw error;
+    }
   };
   return Object.fromEntries(jobs.map((job) => [job.name, createTask(job)]));
 }

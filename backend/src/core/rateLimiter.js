@@ -14,6 +14,16 @@ function describeWait(waitSeconds) {
   return `요청이 너무 많아요. ${wait} 뒤에 다시 시도해 주세요.`;
 }
 
+// Given Sequelize itself, the limiter queries a raw connection and returns it to the pool even
+// after a timeout has left it unusable.
+function createStoreClient(db) {
+  async function query({ text, values }) {
+    const rows = await db.select(text, values);
+    return { rows, rowCount: rows.length };
+  }
+  return { query };
+}
+
 /**
  * Allows `limit` calls of `consume(key)` per `windowSeconds`, across all API processes, and then
  * throws a RateLimitError. Windows follow the system clock, not `context.clock`. Each call takes
@@ -21,7 +31,8 @@ function describeWait(waitSeconds) {
  */
 export function createRateLimiter({ db, config }, { name, limit, windowSeconds, message }) {
   const limiter = new RateLimiterPostgres({
-    storeClient: db.sequelize,
+    storeClient: createStoreClient(db),
+    storeType: 'pool',
     tableName: db.RateLimit.tableName,
     tableCreated: true,
     clearExpiredByTimeout: false,

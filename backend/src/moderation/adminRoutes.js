@@ -46,33 +46,36 @@ function createActionHandler(context, { name, inputShape, apply }) {
 
 export function createAdminRouter(context) {
   const router = Router();
+  router.use('/admin', requireModerator(context));
 
-  router.get('/reports', async (request, response) => {
+  router.get('/admin/reports', async (request, response) => {
     const page = await findReportPage(context, parseInput(reportQuerySchema, request.query));
     response.json({ ...page, items: page.items.map(serializeReport) });
   });
 
-  router.get('/products/:id/keys', async (request, response) => {
+  router.get('/admin/products/:id/keys', async (request, response) => {
     const product = await findProduct(context, parseId(request.params.id));
     if (!product) throw new NotFoundError();
     response.json({ items: await listProductKeys(context, product.id) });
   });
 
-  router.get('/codes', async (request, response) => {
+  router.get('/admin/codes', async (request, response) => {
     const codes = await findAllCodes(context, parseInput(codeQuerySchema, request.query));
     response.json({ items: codes.map(serializeAdminCode) });
   });
 
-  router.get('/health', async (request, response) => {
+  router.get('/admin/health', async (request, response) => {
     response.json(await findCollectorHealth(context));
   });
 
-  router.get('/actions', async (request, response) => {
+  router.get('/admin/actions', async (request, response) => {
     const page = await findActionPage(context, parseInput(actionQuerySchema, request.query));
     response.json({ ...page, items: page.items.map(serializeAction) });
   });
 
-  for (const action of ACTIONS) router.post(action.path, createActionHandler(context, action));
+  for (const action of ACTIONS) {
+    router.post(`/admin${action.path}`, createActionHandler(context, action));
+  }
 
-  return Router().use('/admin', requireModerator(context), router);
+  return router;
 }

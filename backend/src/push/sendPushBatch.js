@@ -3,6 +3,7 @@ import { deferAlerts } from '../alerts/digests.js';
 import { findAlertsToPush } from '../alerts/history.js';
 import { isQuietTime } from '../alerts/quietHours.js';
 import { enqueueJob } from '../core/jobs.js';
+import { recordPush } from '../metrics/recordPush.js';
 import { buildPushMessage } from './buildPushMessage.js';
 import { deleteUnregisteredDevices, findReachableDevices } from './devices.js';
 import { buildRetryJob } from './pushQueue.js';
@@ -23,10 +24,12 @@ async function loadPushes(context, { deliveries, isDigest }) {
     .filter(({ device, alerts }) => device && alerts.some((alert) => isDigest || alert.isOnSale));
 }
 
-async function sendPush({ pushSender }, { delivery, device, alerts }, { isDigest, now }) {
+async function sendPush(context, { delivery, device, alerts }, { isDigest, now }) {
   const { platform, token, quietStart, quietEnd } = device;
   const message = buildPushMessage({ alerts, isDigest, quietHours: { quietStart, quietEnd } }, now);
-  return { ...(await pushSender.send({ platform, token }, message)), delivery, token };
+  const result = await context.pushSender.send({ platform, token }, message);
+  recordPush(context, { platform, outcome: result.outcome, isDigest, loggedAt: alerts[0].sentAt });
+  return { ...result, delivery, token };
 }
 
 const countReasons = (results) => countBy(results, (result) => result.reason);

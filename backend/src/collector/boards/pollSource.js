@@ -40,8 +40,8 @@ async function collectPosts(context, source) {
 export async function pollSource(context, board) {
   const source = await context.db.Source.findOne({ where: { board }, raw: true });
   const result = await collectPosts(context, source).catch(async (error) => {
-    // A defect of ours delays the source just as an outage of theirs does.
-    await recordFailure(context, source, error);
+    // A defect of ours delays the source just as an outage of theirs does. A shutdown does not.
+    if (error.name !== 'AbortError') await recordFailure(context, source, error);
     throw error;
   });
   if (result.error) await recordFailure(context, source, result.error);

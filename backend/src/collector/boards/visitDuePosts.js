@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns';
 import { FetchError } from '../../core/http/fetchError.js';
+import { isInterruption } from '../../core/isInterruption.js';
 import { enqueueJob } from '../../core/jobs.js';
 import { visitPost } from './visitPost.js';
 import { computeNextVisitTime } from './visitSchedule.js';
@@ -64,7 +65,7 @@ export async function visitDuePosts(context, board, abortSignal) {
     try {
       await visitPost(context, reference);
     } catch (error) {
-      if (HOST_UNAVAILABLE_CODES.includes(error.code)) return;
+      if (HOST_UNAVAILABLE_CODES.includes(error.code) || isInterruption(error)) return;
       const level = error instanceof FetchError ? 'warn' : 'error';
       context.logger[level]({ ...reference, err: error }, 'visit failed');
     }

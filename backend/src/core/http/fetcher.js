@@ -28,6 +28,8 @@ export function createFetcher(context, transport, overrides = {}) {
   const { config, clock } = context;
   const defaults = { ...DEFAULT_OPTIONS, ...overrides };
   const userAgent = `${CRAWLER_NAME}/1.0 (+${config.CRAWLER_CONTACT})`;
+  const closeController = new AbortController();
+  const { signal } = closeController;
 
   function sendPaced(url, { crawlDelayMs = 0, ...options }, consume) {
     const { hostname } = url;
@@ -39,8 +41,11 @@ export function createFetcher(context, transport, overrides = {}) {
         const location = getRedirectLocation(response);
         return location ? { location } : { result: await consume(response) };
       });
-    return withHostLease(context, { hostname, intervalMs, hasPriority, leaseTimeoutMs }, () =>
-      withHostBackoff(context, hostname, sendRequest),
+    // A request that `close` interrupts is not a failure of its host.
+    const sendUnlessClosed = () => sendRequest().finally(() => signal.throwIfAborted());
+    const leaseOptions = { hostname, intervalMs, hasPriority, leaseTimeoutMs, signal };
+    return withHostLease(context, leaseOptions, () =>
+      withHostBackoff(context, hostname, sendUnlessClosed),
     );
   }
 
@@ -104,5 +109,11 @@ export function createFetcher(context, transport, overrides = {}) {
     );
   }
 
-  return { fetchPage, fetchStream, resolveShortLink };
+  /** Closes the transport. Requests in progress and later ones reject with an AbortError. */
+  function close() {
+    closeController.abort();
+    return transport.close();
+  }
+
+  return { fetchPage, fetchStream, resolveShortLink, close };
 }

@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { text } from 'node:stream/consumers';
 import { describe, it } from 'node:test';
 import { FAULTS } from '../../../../dev/simulator/faults.js';
-import { createSimulatorFetcher } from '../../../../dev/simulator/transport.js';
+import {
+  createSimulatorFetcher,
+  createSimulatorTransport,
+} from '../../../../dev/simulator/transport.js';
 import { setUpStubSite } from '../../../test/stubSite.js';
 import { setUpTestContext } from '../../../test/testContext.js';
 
@@ -132,5 +135,15 @@ describe('resolveShortLink', () => {
 
   it('resolves with null if the short link does not redirect', async () => {
     assert.equal(await resolve('https://short.example/expired'), null);
+  });
+});
+
+describe('close', () => {
+  it('aborts a request without counting a failure of its host', async () => {
+    const transport = createSimulatorTransport(`http://127.0.0.1:${site.port}`);
+    const closingFetcher = createSimulatorFetcher(context, transport);
+    site.router.get('/item', () => closingFetcher.close());
+    await assert.rejects(closingFetcher.fetchPage(ITEM_URL), { name: 'AbortError' });
+    assert.equal((await context.db.Host.findByPk('shop.example')).consecutiveFailures, 0);
   });
 });

@@ -33,10 +33,11 @@ function reserveNextLease({ db }, { name }) {
   );
 }
 
-async function acquireLease(context, { hostname, hasPriority, leaseTimeoutMs }) {
+async function acquireLease(context, { hostname, hasPriority, leaseTimeoutMs, signal }) {
   const lease = { name: hostname, leaseId: randomUUID() };
   const deadline = performance.now() + leaseTimeoutMs;
   while (!(await tryAcquireLease(context, lease, hasPriority))) {
+    signal?.throwIfAborted();
     if (performance.now() >= deadline) {
       throw new FetchError('host_busy', `${hostname} exceeded leaseTimeoutMs=${leaseTimeoutMs}`);
     }
@@ -66,8 +67,8 @@ function releaseLease({ db }, lease, intervalMs) {
  * Runs `callback` as the only request to `hostname` in any process, then keeps the host idle for
  * `intervalMs`. A waiting caller with `hasPriority` goes before every caller without it.
  *
- * @param {{ hostname: string, intervalMs: number, hasPriority: boolean, leaseTimeoutMs: number }}
- *   options
+ * @param {{ hostname: string, intervalMs: number, hasPriority: boolean, leaseTimeoutMs: number,
+ *   signal?: AbortSignal }} options
  */
 export async function withHostLease(context, options, callback) {
   const lease = await acquireLease(context, options);

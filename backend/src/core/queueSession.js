@@ -1,0 +1,58 @@
+import { EventEmitter } from 'node:events';
+import { run } from 'graphile-worker';
+import pg from 'pg';
+import { createConnectionOptions } from './connectionOptions.js';
+import { createQueueOptions } from './jobs.js';
+
+const SHARED_CONNECTION_COUNT = 5;
+
+// Each job pool holds one connection to listen for new jobs. The others claim and complete jobs;
+// the jobs themselves use `context.db`.
+function createConnectionPool({ config, logger }, { jobPoolCount, timeoutMs }) {
+  const pgPool = new pg.Pool({
+    ...createConnectionOptions(timeoutMs),
+    connectionString: config.DATABASE_URL,
+    max: jobPoolCount + SHARED_CONNECTION_COUNT,
+  });
+  const logError = (error) => logger.debug({ err: error }, 'queue connection failed');
+  pgPool.on('error', logError);
+  pgPool.on('connect', (client) => client.on('error', logError));
+  return pgPool;
+}
+
+// After a failed claim, a pool may hold the lock of a job that it never received, and a connection
+// that will never answer. After a failed completion, it shuts itself down.
+function waitForFailure(events) {
+  return new Promise((resolve) => {
+    events.once('worker:getJob:error', ({ error }) => resolve(error.message));
+    events.once('pool:gracefulShutdown', ({ message }) => resolve(message));
+  });
+}
+
+/**
+ * Starts one Graphile Worker pool per item of `poolOptions`, on new connections. A session cannot
+ * be repaired: once `failure` resolves with a reason, it must be stopped and replaced. `stop`
+ * waits for the running jobs.
+ */
+export async function startQueueSession(context, { poolOptions, timeoutMs }) {
+  const pgPool = createConnectionPool(context, { jobPoolCount: poolOptions.length, timeoutMs });
+  const events = new EventEmitter();
+  const poolIds = [];
+  events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
+  const laterFailure = waitForFailure(events);
+
+  const startPool = (options) =>
+    run({ ...createQueueOptions(context, pgPool), ...options, events });
+  const results = await Promise.allSettled(poolOptions.map(startPool));
+  const runners = results.flatMap((result) => result.value ?? []);
+  const startError = results.find((result) => result.status === 'rejected')?.reason;
+
+  async function stop() {
+    // For a pool that is already shutting down, only `runner.promise` waits for its jobs.
+    await Promise.allSettled(runners.flatMap((runner) => [runner.stop(), runner.promise]));
+    await pgPool.end();
+  }
+
+  const failure = startError ? Promise.resolve(startError.message) : laterFailure;
+  return { poolIds, failure, stop };
+}
