@@ -7,7 +7,6 @@ import {
   buildDayLabels,
   calculatePriceDomain,
   describeChart,
-  findNearestPricedRow,
   formatAxisPrice,
 } from './chartModel';
 import { ChartTooltip } from './ChartTooltip';
@@ -25,7 +24,11 @@ function getDotAppearance(point, { points, rangeLow }) {
 function getChartAppearance({ colors, fonts }, allTimeLow) {
   const dashed = { strokeWidth: 1, strokeDasharray: DASH_PATTERN };
   return {
-    series: [{ yKey: 'price', color: colors.brand, strokeWidth: 2 }],
+    series: [
+      { yKey: 'price', color: colors.brand, strokeWidth: 2, area: true },
+      // The chart ignores a touch on a day without a value, so this hidden series fills every day.
+      { yKey: 'nearestPrice', strokeOpacity: 0, dot: false },
+    ],
     areaFill: { fromOpacity: 0.16, toOpacity: 0.04 },
     referenceLines: [{ ...dashed, y: allTimeLow.price, color: colors.accent }],
     crosshair: { ...dashed, color: colors.muted },
@@ -46,7 +49,7 @@ export const PriceLine = memo(function PriceLine({ history, width, height, isInt
   const rows = useMemo(() => buildChartRows(history), [history]);
   const dayLabels = useMemo(() => buildDayLabels(rows), [rows]);
   const [touchedIndex, setTouchedIndex] = useState(null);
-  const selectedRow = touchedIndex === null ? null : findNearestPricedRow(rows, touchedIndex);
+  const selectedRow = rows[rows[touchedIndex]?.nearestDayIndex];
 
   function renderDot({ x, y, dataIndex }) {
     const dot = getDotAppearance(rows[dataIndex], history);
@@ -65,7 +68,7 @@ export const PriceLine = memo(function PriceLine({ history, width, height, isInt
         data={rows}
         xKey="dayIndex"
         yDomain={calculatePriceDomain(history)}
-        area
+        legend={false}
         connectNulls
         showHorizontalGridLines
         decimation={false}

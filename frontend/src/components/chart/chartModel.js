@@ -5,7 +5,7 @@ import {
   fromKoreanTime,
 } from '@salgak/common/koreanTime';
 import { formatNumber, formatWon } from '@salgak/common/money';
-import { keyBy, maxBy, minBy, range } from 'es-toolkit';
+import { maxBy, minBy, range } from 'es-toolkit';
 import { priceStrings } from '../../constants/strings/prices';
 import { timeStrings } from '../../constants/strings/time';
 import { formatDay } from '../../utils/formatDay';
@@ -17,19 +17,23 @@ const MAX_MONTH_LABEL_SPAN = 366;
 const MIN_PRICE_SPAN_RATIO = 0.2;
 const PRICE_PADDING_RATIO = 0.08;
 
-/** Returns a row for every day up to today, so that days without a price keep their width. */
+/**
+ * Returns a row for every day up to today, so that days without a price keep their width. Each row
+ * also names the nearest day that has a price, which a touch selects.
+ */
 export function buildChartRows({ points, to }) {
-  const pointsByDay = keyBy(points, (point) => point.day);
   const daySpan = Math.max(countDaysBetween(points[0].day, to), MIN_DAY_SPAN);
-  return range(daySpan + 1).map((dayIndex) => {
-    const day = addKoreanDays(to, dayIndex - daySpan);
-    return { dayIndex, day, price: null, ...pointsByDay[day] };
-  });
-}
+  const indexedPoints = points.map((point) => ({
+    ...point,
+    dayIndex: daySpan - countDaysBetween(point.day, to),
+  }));
 
-export function findNearestPricedRow(rows, dayIndex) {
-  const pricedRows = rows.filter((row) => row.price !== null);
-  return minBy(pricedRows, (row) => Math.abs(row.dayIndex - dayIndex));
+  return range(daySpan + 1).map((dayIndex) => {
+    const nearest = minBy(indexedPoints, (point) => Math.abs(point.dayIndex - dayIndex));
+    const emptyDay = { dayIndex, day: addKoreanDays(to, dayIndex - daySpan), price: null };
+    const row = nearest.dayIndex === dayIndex ? nearest : emptyDay;
+    return { ...row, nearestDayIndex: nearest.dayIndex, nearestPrice: nearest.price };
+  });
 }
 
 export function calculatePriceDomain({ points, allTimeLow }) {

@@ -1,9 +1,4 @@
-import {
-  buildChartRows,
-  calculatePriceDomain,
-  findNearestPricedRow,
-  formatAxisPrice,
-} from './chartModel';
+import { buildChartRows, calculatePriceDomain, formatAxisPrice } from './chartModel';
 
 const HISTORY = {
   to: '2027-01-20',
@@ -27,7 +22,7 @@ describe('chart model', () => {
   });
 
   it('snaps a touch between points to the nearest price', () => {
-    expect(findNearestPricedRow(buildChartRows(HISTORY), 6).day).toBe('2027-01-11');
+    expect(buildChartRows(HISTORY)[6]).toMatchObject({ price: null, nearestDayIndex: 10 });
   });
 
   it('draws a change of 2% over a tenth of the height', () => {

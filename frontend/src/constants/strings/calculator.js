@@ -1,5 +1,5 @@
 export const calculatorStrings = {
-  hint: '가격과 용량을 넣으면 어느 쪽이 더 싼지 바로 알려 드려요.',
+  hint: '어느 쪽이 더 싼지 바로 계산해 드려요.',
   rowTitle: (number) => `상품 ${number}`,
   fields: { price: '가격', count: '수량', unitSize: '개당 용량' },
   unitLabel: '단위',
