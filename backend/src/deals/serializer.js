@@ -1,4 +1,5 @@
 import { calculateUnitPrice } from '@salgak/common/unitPrice';
+import { getPriceNote } from './priceNotes.js';
 
 const DELAYED_FAILURE_COUNT = 3;
 
@@ -22,7 +23,7 @@ export function serializeDealCard(deal) {
     price: deal.price,
     foreignPrice: deal.foreignPrice,
     priceCondition: deal.priceCondition,
-    priceNote: deal.priceNote,
+    priceNote: getPriceNote(deal.priceExclusion, deal.priceNote),
     priceExclusion: deal.priceExclusion,
     shippingFee: deal.shippingFee,
     shippingNote: deal.shippingNote,
