@@ -1,4 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import { FeedScreen } from '../src/screens/feed/FeedScreen';
 import { apiMock } from './apiMock';
 import { renderScreen } from './render';
@@ -19,8 +18,4 @@ export function renderFeed({
 
 export function getLastFeedParams() {
   return apiMock.history.get.findLast((request) => request.url === '/deals').params;
-}
-
-export async function pressByRole(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }

@@ -1,9 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { buildDeal } from '../../../test/deals';
-import { pressByRole } from '../../../test/feed';
-import { fillField } from '../../../test/forms';
 import { itOnAndroid, pressHardwareBack } from '../../../test/hardwareBack';
+import { fillField, pressByRole } from '../../../test/interactions';
 import { renderElement } from '../../../test/render';
 import { storeSession } from '../../../test/session';
 import { DealFooter } from '../../screens/dealDetail/DealFooter';

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { apiMock } from '../../../test/apiMock';
-import { pressByRole } from '../../../test/feed';
+import { pressByRole } from '../../../test/interactions';
 import { getCurrentRoute, renderElement } from '../../../test/render';
 import { createDeferredReply } from '../../../test/requests';
 import { closeSignIn, SIGN_IN_RESPONSE, storeSession } from '../../../test/session';

@@ -1,8 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
-import { pressByRole } from '../../../test/feed';
-import { fillField } from '../../../test/forms';
+import { fillField, pressByRole } from '../../../test/interactions';
 import { createPushGatewayMock } from '../../../test/pushGatewayMock';
 import { getCurrentRoute, renderScreen } from '../../../test/render';
 import { getRequestBodies } from '../../../test/requests';

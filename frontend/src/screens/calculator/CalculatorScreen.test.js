@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { pressByRole } from '../../../test/feed';
+import { pressByRole } from '../../../test/interactions';
 import { renderScreen } from '../../../test/render';
 import { CalculatorScreen } from './CalculatorScreen';
 

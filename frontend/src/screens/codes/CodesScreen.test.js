@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
-import { pressByRole } from '../../../test/feed';
+import { pressByRole } from '../../../test/interactions';
 import { getCurrentRoute, renderScreen } from '../../../test/render';
 import { CodesScreen } from './CodesScreen';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { buildDeal } from '../../../test/deals';
-import { pressByRole } from '../../../test/feed';
+import { pressByRole } from '../../../test/interactions';
 import { buildDetail, buildSeller } from '../../../test/prices';
 import { getCurrentRoute, renderScreen } from '../../../test/render';
 import { DealDetailScreen } from './DealDetailScreen';

@@ -2,8 +2,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { apiMock } from '../../../test/apiMock';
 import { buildFeedPage } from '../../../test/deals';
-import { getLastFeedParams, pressByRole, renderFeed } from '../../../test/feed';
+import { getLastFeedParams, renderFeed } from '../../../test/feed';
 import { itOnAndroid, pressHardwareBack } from '../../../test/hardwareBack';
+import { pressByRole } from '../../../test/interactions';
 
 const MALLS = ['쿠팡', 'G마켓', ...range(20).map((index) => `상점 ${index}`), '아이허브'];
 

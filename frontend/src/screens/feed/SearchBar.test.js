@@ -1,8 +1,9 @@
 import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { buildDeals, buildFeedPage } from '../../../test/deals';
-import { getLastFeedParams, pressByRole, renderFeed } from '../../../test/feed';
+import { getLastFeedParams, renderFeed } from '../../../test/feed';
 import { itOnAndroid, pressHardwareBack } from '../../../test/hardwareBack';
+import { pressByRole } from '../../../test/interactions';
 import { getCurrentRoute } from '../../../test/render';
 import { useRecentSearchStore } from '../../stores/recentSearchStore';
 

@@ -1,7 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
-import { pressByRole } from '../../../test/feed';
-import { fillField } from '../../../test/forms';
+import { fillField, pressByRole } from '../../../test/interactions';
 import { renderScreen } from '../../../test/render';
 import { getRequestBodies } from '../../../test/requests';
 import { getStoredSession, PROFILE, storeSession } from '../../../test/session';
@@ -48,6 +47,16 @@ describe('MyScreen', () => {
     await renderMy([{ ...WISH, ...fields }]);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('saves a removed wish again on undo', async () => {
+    apiMock.onAny('/wishes/deals/deal-1').reply(204);
+    await renderMy([WISH]);
+
+    await pressByRole('button', '찜 해제');
+    await pressByRole('button', '되돌리기');
+
+    await waitFor(() => expect(apiMock.history.put).toHaveLength(1));
   });
 
   it('turns quiet hours off', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
-import { pressByRole } from '../../../test/feed';
+import { pressByRole } from '../../../test/interactions';
 import { buildDetail, PRODUCT } from '../../../test/prices';
 import { renderScreen } from '../../../test/render';
 import { ProductPriceScreen } from './ProductPriceScreen';

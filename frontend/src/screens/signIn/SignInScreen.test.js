@@ -1,8 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
-import { pressByRole } from '../../../test/feed';
-import { fillField } from '../../../test/forms';
 import { itOnAndroid, pressHardwareBack } from '../../../test/hardwareBack';
+import { fillField, pressByRole } from '../../../test/interactions';
 import { getCurrentRoute, renderScreen } from '../../../test/render';
 import { getRequestBodies } from '../../../test/requests';
 import { getStoredSession, SIGN_IN_RESPONSE } from '../../../test/session';
