@@ -37,6 +37,18 @@ test("a deal's bell watches its product at the lowest price", async ({
   await expect(getButton(page, '가격 알림 끄기')).toBeVisible();
 });
 
+test("the toast's edit action leads to the watch list once its screen has closed", async ({
+  page,
+  product,
+}) => {
+  await watchProduct(page, product);
+  await getButton(page, '뒤로 가기').tap();
+
+  await getButton(page, '목표 수정').tap();
+
+  await expect(getWatchCard(page)).toBeVisible();
+});
+
 test('a watch that has fired can be reset', async ({ page, backend, product }) => {
   await watchProduct(page, product);
   await expect.poll(() => backend.context.db.Device.count()).toBe(1);

@@ -1,18 +1,20 @@
 import { expect } from '@playwright/test';
 import { createUser } from '../../backend/test/users.js';
 
-/**
- * Creates a user from `userFields` and saves their session where the app restores it from. Call it
- * before `page.goto`. Returns the user, with `headers` for API requests.
- */
-export async function signInPage(page, backend, userFields) {
-  const user = await createUser(backend.context, userFields);
+/** Saves the session of `user` where the app restores it from. Call it before `page.goto`. */
+export async function storeSession(page, backend, user) {
   const { id: userId, accessToken, refreshToken } = user;
   const value = JSON.stringify({ userId, accessToken, refreshToken });
   await page.context().setStorageState({
     cookies: [],
     origins: [{ origin: backend.origin, localStorage: [{ name: 'salgak.session', value }] }],
   });
+}
+
+/** Creates a user and stores their session. Returns the user, with `headers` for API requests. */
+export async function signInPage(page, backend, userFields) {
+  const user = await createUser(backend.context, userFields);
+  await storeSession(page, backend, user);
   return user;
 }
 

@@ -69,15 +69,15 @@ export function OneTimeCodeField({ form, onComplete }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: 6 },
   cells: { gap: 6 },
   cell: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 56,
-    borderRadius: radii.md,
+    minHeight: 52,
+    borderRadius: 12,
     borderWidth: 2,
     borderColor: colors.border,
     backgroundColor: colors.strip,

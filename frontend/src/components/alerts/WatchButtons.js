@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { watchStrings } from '../../constants/strings/alerts';
 import { useSheet } from '../../hooks/useSheet';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useProductWatch, useWatchToggle } from '../../hooks/useWatches';
+import { buildAlertsTabAction } from '../../navigation/alertLinks';
+import { navigationRef } from '../../navigation/navigationRef';
 import { playHapticTick } from '../../services/haptics';
 import { runAsUser } from '../../services/signInPrompt';
 import { showToast } from '../../stores/toastStore';
@@ -11,6 +14,7 @@ import { KeyButton } from '../controls/KeyButton';
 import { WatchTargetSheet } from './WatchTargetSheet';
 
 function useWatchControl(product) {
+  const navigation = useNavigation();
   const watch = useProductWatch(product.id);
   const [sheetProps, editTarget] = useSheet();
   const [isWatched, setIsWatched] = useWatchToggle({
@@ -18,8 +22,14 @@ function useWatchControl(product) {
     isSaved: Boolean(watch),
   });
 
+  // A toast outlives the screen that showed it.
+  function editTargetFromToast() {
+    if (navigation.isFocused()) editTarget();
+    else navigationRef.dispatch(buildAlertsTabAction('watches'));
+  }
+
   function announceChange(savedWatch) {
-    const editAction = { label: watchStrings.editTarget, onPress: editTarget };
+    const editAction = { label: watchStrings.editTarget, onPress: editTargetFromToast };
     if (savedWatch) showToast(watchStrings.summary(savedWatch.baselinePrice), editAction);
     else showToast(watchStrings.removed);
   }

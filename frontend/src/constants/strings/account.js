@@ -27,8 +27,8 @@ export const oneTimeCodeStrings = {
   label: '인증번호',
   request: '인증번호 받기',
   title: '메일함을 확인해 주세요',
-  instructions: `인증번호 ${CODE_LENGTH}자리를 보냈어요. ${CODE_LIFETIME_MINUTES}분 안에 입력해 주세요.`,
-  notReceived: '메일이 없다면 스팸함도 봐 주세요',
+  instructions: `인증번호 ${CODE_LENGTH}자리를 ${CODE_LIFETIME_MINUTES}분 안에 입력해 주세요.`,
+  notReceived: '스팸함도 확인해 주세요',
   resend: '다시 받기',
   resendIn: (seconds) => `${seconds}초 뒤 다시 받기`,
   resent: '인증번호를 다시 보냈어요.',
@@ -36,7 +36,7 @@ export const oneTimeCodeStrings = {
 
 export const passwordStrings = {
   title: (hasPassword) => (hasPassword ? '비밀번호를 바꿀까요?' : '비밀번호를 만들까요?'),
-  instructions: (email) => `본인 확인을 위해 아래 주소로 인증번호를 보낼게요.\n${email}`,
+  instructions: (email) => `본인 확인용 인증번호를 보낼게요.\n${email}`,
   newPassword: '새 비밀번호',
   hint: `${MIN_PASSWORD_LENGTH}자 이상. 저장하면 다른 기기에서는 로그아웃돼요.`,
   save: '비밀번호 저장',

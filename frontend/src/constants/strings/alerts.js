@@ -64,7 +64,7 @@ export const watchStrings = {
   notified: (price) => `${formatWon(price)}에 알렸어요`,
   reset: '다시 알림 받기',
   emptyTitle: '지켜보는 상품이 없어요',
-  emptyMessage: '상품에서 종을 누르면 가격이 내려갈 때 알려 드려요.',
+  emptyMessage: '상품에서 종을 누르면\n가격이 내려갈 때 알려 드려요.',
   emptyAction: '가격 내린 상품 보기',
 };
 

@@ -1,6 +1,6 @@
 export const reportStrings = {
   titles: { deal: '잘못된 정보 신고', comment: '댓글 신고' },
-  dealHint: '끝난 핫딜이나 틀린 가격을 알려 주세요',
+  dealHint: '끝났거나 가격이 다른가요?',
   reasonLabel: '신고 사유',
   reasons: {
     ended: '이미 끝난 핫딜이에요',

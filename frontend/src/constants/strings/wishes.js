@@ -13,6 +13,6 @@ export const wishStrings = {
   savedPrice: (price) => `찜할 때 ${formatWon(price)}`,
   guestMessage: '로그인하면 찜한 상품의 가격 변화를 모아 볼 수 있어요.',
   emptyTitle: '아직 찜한 상품이 없어요',
-  emptyMessage: '하트를 누르면 가격 변화를 모아 보여 드려요.',
+  emptyMessage: '하트를 눌러 가격을 지켜보세요',
   emptyAction: '핫딜 둘러보기',
 };
