@@ -74,6 +74,17 @@ describe('rematchDeals', () => {
     assert.deepEqual(await listProductGroups(context), [[SOY_MILK]]);
   });
 
+  it('does not break a product up when only its first deal fits another', async () => {
+    const vagueFirst = ['갤럭시 S25', '갤럭시 S25 256GB'];
+    const larger = ['갤럭시 S25 512GB', '갤럭시 S25 512GB'];
+    await createNamedDeals(context, [...vagueFirst, ...larger]);
+    await matchItems(context, [{ name: larger[0] }]);
+
+    await rematchDeals(context);
+
+    assert.deepEqual(await listProductGroups(context), [vagueFirst, larger]);
+  });
+
   it('redirects a product whose deals all joined another', async () => {
     const [deal, duplicate] = await createDuplicates();
 

@@ -1,10 +1,12 @@
-import { compact, difference, uniq } from 'es-toolkit';
+import { compact, difference, groupBy, uniq, uniqBy } from 'es-toolkit';
 import { updateRows } from '../core/bulkWrites.js';
 import { redirectProduct } from './corrections.js';
 import { buildSignature } from './identity/signature.js';
 import { linkDeals } from './matchDeals.js';
-import { deriveKeyFields } from './matching/keys.js';
+import { createKey, deriveKeyFields, recordEvidence } from './matching/keys.js';
 import { createDealListing, isMatchable } from './matching/listings.js';
+
+const MAX_SIBLING_COUNT = 16;
 
 function createPinnedListing({ id, normalizedKey, name, signature, productId }) {
   return {
@@ -44,6 +46,26 @@ function createReplayListings(changes, pinnedListings) {
     }));
 }
 
+function toKey(listing) {
+  const key = createKey(listing);
+  recordEvidence(key, listing);
+  return key;
+}
+
+/** Orders the listings product by product, so that none meets a half-rebuilt product. */
+function groupSiblings(listings) {
+  const groups = Object.values(groupBy(listings, (listing) => listing.previousProductId));
+  return groups.flatMap((group) => {
+    const keys = uniqBy(group, ({ keyId }) => keyId)
+      .slice(0, MAX_SIBLING_COUNT)
+      .map(toKey);
+    return group.map((listing) => ({
+      ...listing,
+      siblings: keys.filter(({ id }) => id !== listing.keyId),
+    }));
+  });
+}
+
 async function findEmptyProductIds({ db }, productIds, transaction) {
   const where = { productId: productIds };
   const keys = await db.ProductKey.findAll({ attributes: ['productId'], where, transaction });
@@ -81,7 +103,8 @@ export async function rebuildProducts(context, { productIds, changes }, transact
   await context.db.ProductKey.destroy({ where, transaction });
 
   const pinnedListings = await refreshPinnedKeys(context, productIds, transaction);
-  const listings = [...pinnedListings, ...createReplayListings(unlockedChanges, pinnedListings)];
+  const replayListings = groupSiblings(createReplayListings(unlockedChanges, pinnedListings));
+  const listings = [...pinnedListings, ...replayListings];
   const affectedIds = await linkDeals(context, { deals, listings }, transaction);
 
   const redirects = [];

@@ -1,5 +1,6 @@
+import { intersection } from 'es-toolkit';
 import { findConflict } from './conflicts.js';
-import { collectEvidence } from './evidence.js';
+import { collectEvidence, measureOverlap } from './evidence.js';
 
 /**
  * The ways in which two keys without a conflict can be one product. The more their words differ,
@@ -38,6 +39,13 @@ const MATCH_RULES = [
     maxPriceRatio: 1.3,
     requiresPrice: false,
     applies: ({ hasSameCode, shared, replaced }) => hasSameCode && replaced <= shared / 2,
+  },
+  {
+    name: 'small addition',
+    maxPriceRatio: 1.3,
+    requiresPrice: false,
+    applies: ({ shared, replaced, rare, specificity }) =>
+      specificity >= 7 && shared >= 12 && replaced === 0 && rare.added <= shared / 4,
   },
   {
     name: 'added words',
@@ -110,6 +118,8 @@ export function scoreMatch(first, second) {
 /** Ranks how strongly two keys speak against being one product. Higher is stronger. */
 export function rankDisagreement(first, second) {
   if (findConflict(first.signature, second.signature)) return DISAGREEMENT.conflict;
-  const { rare } = collectEvidence(first, second);
-  return rare.replaced > 1 ? DISAGREEMENT.wording : DISAGREEMENT.none;
+  if (intersection(first.signature.codes, second.signature.codes).length > 0)
+    return DISAGREEMENT.none;
+  const { replaced } = measureOverlap(first.signature, second.signature, 'rareWords');
+  return replaced > 1 ? DISAGREEMENT.wording : DISAGREEMENT.none;
 }

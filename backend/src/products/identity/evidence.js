@@ -23,7 +23,8 @@ const DEFINING_DIMENSIONS = ['storage', 'faceValue', 'stage'];
 
 const haveCommonValue = (first, second) => intersection(first, second).length > 0;
 
-function measureOverlap(first, second, field) {
+/** Measures the overlap of two signatures in `field`, which is 'words' or 'rareWords'. */
+export function measureOverlap(first, second, field) {
   const firstCoverage = measureCoverage(first[field], second.words);
   const secondCoverage = measureCoverage(second[field], first.words);
   return {
@@ -40,12 +41,14 @@ function measurePriceRatio(firstPrices, secondPrices) {
   return ratios.length > 0 ? Math.min(...ratios) : null;
 }
 
+const mayHaveLostAmount = ({ isTruncated, count, codes }) =>
+  isTruncated && count === 1 && codes.length === 0;
+
 function hasOmission(first, second) {
   const isOneSided = (dimension) =>
     first.measures[dimension]?.length !== second.measures[dimension]?.length;
   return (
-    first.isTruncated ||
-    second.isTruncated ||
+    [first, second].some(mayHaveLostAmount) ||
     (first.totalSize === null) !== (second.totalSize === null) ||
     DEFINING_DIMENSIONS.some(isOneSided) ||
     xor(first.details, second.details).length > 0

@@ -30,10 +30,11 @@ function attachKey(catalog, key, productId) {
  * the rest of its product no more than `member` does. A moderator can merge keys that disagree.
  */
 function canJoin(catalog, key, member) {
-  const isCompatible = (exemplar) =>
-    exemplar === member ||
-    rankDisagreement(key, exemplar) <= rankDisagreement(member, exemplar) ||
-    scoreMatch(key, exemplar) > 0;
+  function isCompatible(exemplar) {
+    const disagreement = exemplar === member ? 0 : rankDisagreement(key, exemplar);
+    if (disagreement === 0) return true;
+    return disagreement <= rankDisagreement(member, exemplar) || scoreMatch(key, exemplar) > 0;
+  }
   return catalog.exemplars.get(member.productId).every(isCompatible);
 }
 
@@ -55,11 +56,26 @@ function addProduct(catalog, category) {
   return productId;
 }
 
+/** The first key of a re-matched product leaves only if the keys that match it can follow. */
+function canLeave(catalog, { siblings }, key, member) {
+  const canFollow = (sibling) =>
+    rankDisagreement(sibling, member) === 0 && canJoin(catalog, sibling, member);
+  return siblings.filter((sibling) => scoreMatch(key, sibling) > 0).every(canFollow);
+}
+
+function findExistingProductId(catalog, listing, key, matches) {
+  const members = matches.filter((match) => match.productId);
+  const vacantId = findVacantProductId(catalog, listing);
+  const isEligible = (member) =>
+    canJoin(catalog, key, member) && (!vacantId || canLeave(catalog, listing, key, member));
+
+  const isPrevious = ({ productId }) => productId === listing.previousProductId;
+  const member = members.filter(isPrevious).find(isEligible) ?? members.find(isEligible);
+  return member?.productId ?? vacantId;
+}
+
 function chooseProductId(catalog, listing, key, matches) {
-  const members = matches.filter((match) => match.productId && canJoin(catalog, key, match));
-  const member =
-    members.find(({ productId }) => productId === listing.previousProductId) ?? members[0];
-  const existingId = member?.productId ?? findVacantProductId(catalog, listing);
+  const existingId = findExistingProductId(catalog, listing, key, matches);
   if (existingId) return existingId;
 
   const hasSecondListing = key.pendingDealId || matches.some((match) => !match.productId);

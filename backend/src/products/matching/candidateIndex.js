@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { union, uniq } from 'es-toolkit';
 import { upsertRows } from '../../core/bulkWrites.js';
 import { buildIndexedLookup } from './indexedLookup.js';
 import { extractNameTerms, extractOfferTerms, MIN_CANDIDATE_WEIGHT } from './indexTerms.js';
@@ -75,7 +75,8 @@ export async function indexListings(context, { listings, storedKeys }, transacti
     const { searchTerms, newTerms } = lookups[index];
     const candidateIds = rankCandidates(postings, searchTerms, listing.keyId);
     addPostings(postings, newTerms, listing.keyId);
-    return { ...listing, candidateIds };
+    const siblingIds = listing.siblings?.map(({ id }) => id) ?? [];
+    return { ...listing, candidateIds: union(candidateIds, siblingIds) };
   });
 
   const changedRows = [...postings]

@@ -13,6 +13,7 @@ import { hashText } from './hashText.js';
  * @property {string} [dealId] Absent for a mall item.
  * @property {boolean} [isPinned] Whether its key must have a product and keep it for good.
  * @property {string} [previousProductId] The product that a re-matched deal had.
+ * @property {object[]} [siblings] Other keys of that product, which are always candidates.
  */
 
 /** @returns {Listing} */

@@ -3,6 +3,7 @@ import { combineCounts, isInnerCount } from './counts.js';
 
 // "+ 80ml 2개" beside three large bottles is a sample, whether or not the title says so.
 const MAX_SAMPLE_SHARE = 0.1;
+const MIN_COUNT_WITH_SAMPLE = 3;
 
 const isSize = ({ kind }) => kind === 'size';
 
@@ -90,7 +91,9 @@ function removeLeadingSum(quantities) {
 }
 
 function isSample(item, mainItem) {
-  if (!item.isAdded || item.unitSize === null || item.unitSize === mainItem.unitSize) return false;
+  if (!item.isAdded || item.unitSize === mainItem.unitSize) return false;
+  // The toothbrush of "치약 180g 5개 + 칫솔 1개".
+  if (item.unitSize === null) return item.count === 1 && mainItem.count >= MIN_COUNT_WITH_SAMPLE;
   return getTotalSize(item) <= MAX_SAMPLE_SHARE * getTotalSize(mainItem);
 }
 

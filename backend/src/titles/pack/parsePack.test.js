@@ -38,6 +38,7 @@ const PACK_CASES = [
   ['a gift', '샴푸 500ml 3개 + 린스 500ml 1개 증정', milliliters(500, 3)],
   ['a gift in parentheses', '곱창전골 1kg 2팩 (우동사리 2개 증정)', grams(1000, 2)],
   ['an unmarked sample', '가글 750ml 4개 + 100ml', milliliters(750, 4)],
+  ['an unmarked extra', '치약 180g 5개 + 칫솔 1개', grams(180, 5)],
   ['other products after 외', '우유 200ml 24팩 외 두유 1L', milliliters(200, 24)],
   ['a pack after 외', '우유 외 3종 200ml 24팩', milliliters(200, 24)],
   ['a count that describes a weight', '활전복 1kg 10-12미', grams(1000, 1)],

@@ -21,7 +21,7 @@ const NUMBER = String.raw`\d{1,5}(?:\.\d{1,3})?`;
 const NUMBER_START = String.raw`(?:(?<![a-z\d]|\d\.|[a-z]-)|(?<=\d(?:k?g|m?l|p|t|ea)))`;
 const UNIT_END = [
   // A Latin unit ends its word. The "g" of the model "27g2" does not.
-  String.raw`(?<=[a-z])(?![a-z]|\d{1,2}(?:[ )]|$))`,
+  String.raw`(?<=[a-z])(?![a-z]|\d+(?:[ )/-]|$))`,
   // A Hangul unit ends its word. The "개" of "3개월" does not.
   String.raw`(?<![a-z])(?![a-z가-힣])`,
   // Either may run into a multiplier or one of a few suffixes.
