@@ -1,21 +1,15 @@
 import { disassemble } from 'es-hangul';
 import { normalizeKey } from './normalize.js';
-import { isNotice } from './notices.js';
 import { regex } from './regex.js';
-import {
-  MALL_PLACEHOLDERS,
-  MALL_SUFFIX,
-  MALLS,
-  MARKETPLACES,
-  STOREFRONT_SUFFIX,
-} from './vocabulary/malls.js';
+import { parseUnlistedMall } from './unlistedMall.js';
+import { BRAND_STORES, MALL_SUFFIX, MALLS, MARKETPLACES } from './vocabulary/malls.js';
 
 /** A shorter alias starts too many other words (토스트, 알리오) to match as a prefix or with a typo. */
 const MIN_DISTINCTIVE_LENGTH = 3;
-const MAX_MALL_NAME_LENGTH = 20;
+/** Small malls have near namesakes (동원몰, 동운몰), so their typos need a longer name. */
+const MIN_TYPO_LENGTH = 4;
 
 const STARTS_WITH_MALL_SUFFIX = regex`^${MALL_SUFFIX}`;
-const TRAILING_STOREFRONT = regex` ?${STOREFRONT_SUFFIX}$`;
 const MALL_SEPARATOR = /[,/(+]/;
 
 function listSpellings(malls) {
@@ -27,6 +21,10 @@ function listSpellings(malls) {
 
 const SPELLINGS = listSpellings(MALLS);
 const MARKETPLACE_SPELLINGS = listSpellings(MARKETPLACES);
+const TYPO_SPELLINGS = [
+  ...MARKETPLACE_SPELLINGS.filter(({ key }) => key.length >= MIN_DISTINCTIVE_LENGTH),
+  ...SPELLINGS.filter(({ key }) => key.length >= MIN_TYPO_LENGTH),
+];
 const MALL_BY_KEY = new Map(SPELLINGS.map(({ key, name }) => [key, name]));
 const MARKETPLACE_BY_KEY = new Map(MARKETPLACE_SPELLINGS.map(({ key, name }) => [key, name]));
 
@@ -42,12 +40,11 @@ function findByPrefix(text) {
   )?.name;
 }
 
-/** Finds the marketplace whose spelling is one keystroke away from `text`: 지마캣, 11번기. */
+/** Finds the mall whose spelling is one keystroke away from `text`: 지마캣, 11번기. */
 function findByTypo(text) {
   const typed = [...disassemble(normalizeKey(text))];
-  return MARKETPLACE_SPELLINGS.find(
-    ({ key, jamo }) =>
-      key.length >= MIN_DISTINCTIVE_LENGTH &&
+  return TYPO_SPELLINGS.find(
+    ({ jamo }) =>
       jamo.length === typed.length &&
       /^[ㄱ-ㅣ]$/.test(typed.filter((letter, index) => letter !== jamo[index]).join('')),
   )?.name;
@@ -62,6 +59,12 @@ export function findKnownMall(label) {
   return null;
 }
 
+/** Like `findKnownMall`, but takes [버거킹] as the product's brand and not as its store. */
+export function findRetailer(label) {
+  const mallName = findKnownMall(label);
+  return BRAND_STORES.some(({ name }) => name === mallName) ? null : mallName;
+}
+
 /** Returns the canonical name of the marketplace that `word` spells exactly, or null. */
 export function findMarketplace(word) {
   return MARKETPLACE_BY_KEY.get(normalizeKey(word)) ?? null;
@@ -73,18 +76,12 @@ function findMarketplaceInBody(body) {
   return words.map(findMarketplace).find(Boolean);
 }
 
-function parseUnlistedMall(label) {
-  const name = label.split(MALL_SEPARATOR)[0].trim().replace(TRAILING_STOREFRONT, '');
-  const isName = /\p{L}.|.\p{L}/u.test(name) && name.length <= MAX_MALL_NAME_LENGTH;
-  if (!isName || MALL_PLACEHOLDERS.includes(normalizeKey(name)) || isNotice(name)) return null;
-  // One spelling for each mall keeps the mall filter free of near-duplicates.
-  return name.replace(/(?<=[가-힣]) | (?=[가-힣])/g, '').toUpperCase();
-}
-
 /** Chooses the mall's canonical name, or null. A known mall wins over one that is not listed. */
 export function resolveMall({ labels, mallLabel, body, columns, linkMallName }) {
   return (
-    [columns.mall, ...labels].map(findKnownMall).find(Boolean) ??
+    findKnownMall(columns.mall) ??
+    labels.map(findRetailer).find(Boolean) ??
+    findKnownMall(mallLabel) ??
     linkMallName ??
     parseUnlistedMall(columns.mall) ??
     parseUnlistedMall(mallLabel) ??

@@ -13,6 +13,7 @@ describe('findKnownMall', () => {
     ['prefers the longest name', '네이버페이 앱', '네이버페이'],
     ['takes the first of several malls', '옥션, 지마켓', '옥션'],
     ['accepts one mistyped letter', '지마캣', 'G마켓'],
+    ['accepts one mistyped letter in a long name', '전자렌드', '전자랜드'],
     ['rejects two mistyped letters', '자마캣', null],
   ]) {
     it(behavior, () => {
@@ -31,6 +32,15 @@ describe('the mall of a post', () => {
     ['is found in a second label after a placeholder', '[기타] (토스쇼핑) 양말', '토스쇼핑'],
     ['is the label itself when it is not listed', '[햇살 상회 공식몰] 양말', '햇살상회'],
     ['is not a placeholder', '[자사몰] 양말', null],
+    ['is not a category', '[게임H/W] 컨트롤러', null],
+    ['is not a product kind', '[PS5] 달빛 정원', null],
+    ['is not a sale season', '[광군제] 양말', null],
+    ['is not a payment service', '[햇살페이] 양말', null],
+    ['is not a slip of the keyboard', '[햇살ㅇ] 양말', null],
+    ["is a brand's own store when the label is the brand", '[CUCKOO] 밥솥', '쿠쿠공식몰'],
+    ["has one name however a brand's store is spelled", '[쿠쿠몰] 밥솥', '쿠쿠공식몰'],
+    ['is a restaurant chain where the mall belongs', '[베라] 파인트', '배스킨라빈스'],
+    ['is not a restaurant chain elsewhere', '(맘스터치) 버거 세트 교환권', null],
     ['is not a notice', '[예약판매] 양말', null],
   ]) {
     it(behavior, () => {

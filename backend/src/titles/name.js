@@ -1,9 +1,11 @@
-import { findKnownMall, findMarketplace } from './mall.js';
+import { findMarketplace, findRetailer } from './mall.js';
 import { normalizeKey } from './normalize.js';
 import { isNotice } from './notices.js';
 import { removeConditions } from './price/condition.js';
-import { globalRegex } from './regex.js';
+import { globalRegex, regex } from './regex.js';
 import { GIVEAWAY, NET_PRICE_PREFIX } from './vocabulary/amounts.js';
+import { CARD_ISSUER_LIST } from './vocabulary/conditions.js';
+import { MALL_PRODUCT } from './vocabulary/malls.js';
 import { SALES_WORD } from './vocabulary/notices.js';
 import { FREE_SHIPPING, PAID_SHIPPING, SHIPPING_MEMBERSHIP } from './vocabulary/shipping.js';
 
@@ -29,11 +31,14 @@ const DEAL_PHRASES = [
   globalRegex`${GIVEAWAY}${WORD_END}|(?<!개월|달) 무료 *$`,
   // 30,000원 ->
   globalRegex`${FIGURE} ?(?:[-=]?>|→) *$`,
+  // 농협 신한
+  globalRegex`${CARD_ISSUER_LIST} *$`,
   // 특가
   globalRegex`${WORD_START}${SALES_WORD}${WORD_END}`,
 ];
 
 const BRACKET_GROUP = /[([]([^()[\]]*)(?:[)\]]|$)/g;
+const FIRST_WORD = regex`^([^ /]+) (?:/ )?(?!${MALL_PRODUCT}|\d+[만천]?원)`;
 const GIFT_LABEL = /증정|제공|사은품|특전/;
 const BONUS_COUNT = /(?<![\d,])\d{1,2}\+\d{1,2}(?![\d,%])/;
 const TOTAL_COUNT = /총 ?\d+[가-힣]{1,2}(?<![원만])/;
@@ -71,8 +76,12 @@ function removeDealPhrases(text) {
   );
 }
 
+function removeLeadingMarketplace(text) {
+  return text.replace(FIRST_WORD, (match, word) => (findMarketplace(word) ? '' : match));
+}
+
 function isProductLabel(label) {
-  return !isNotice(label) && !findKnownMall(label) && !GIFT_LABEL.test(label);
+  return !isNotice(label) && !findRetailer(label) && !GIFT_LABEL.test(label);
 }
 
 /** Returns the labels that belong to the product, such as a brand, a platform or "1+1". */
@@ -90,6 +99,6 @@ function selectProductLabels({ labels, mallLabel, description }) {
 export function buildName({ labels, mallLabel, description, isSingleProduct }) {
   const productLabels = selectProductLabels({ labels, mallLabel, description });
   const text = [...productLabels, removeNoticeBrackets(description)].join(' ');
-  const productName = isSingleProduct ? fixPunctuation(removeDealPhrases(text)) : '';
-  return productName || fixPunctuation(text);
+  if (!isSingleProduct) return fixPunctuation(text);
+  return fixPunctuation(removeDealPhrases(removeLeadingMarketplace(text))) || fixPunctuation(text);
 }

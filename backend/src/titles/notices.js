@@ -1,11 +1,17 @@
 import { regex } from './regex.js';
-import { CONDITION, CONDITION_BESIDE_PRICE } from './vocabulary/conditions.js';
+import {
+  CARD_ISSUER_LIST,
+  CONDITION,
+  CONDITION_BESIDE_PRICE,
+  STANDALONE_CONDITION,
+} from './vocabulary/conditions.js';
 import { BARE_LABEL, ENDED_MARKER, NOTICE_WORD, USED_MARKER } from './vocabulary/notices.js';
 
 const NOTICE_PATTERNS = [
   regex`${NOTICE_WORD}|${CONDITION}|한정$`,
-  regex`^(?:${BARE_LABEL}|${ENDED_MARKER}|카드|와우|회원)$`,
-  // Several card issuers: 삼성,비씨
+  regex`^(?:${BARE_LABEL}|${ENDED_MARKER}|${STANDALONE_CONDITION})$`,
+  // Several conditions: 하나/롯데 외, 와우+쿠폰
+  regex`^${CARD_ISSUER_LIST}(?: ?[외등])?$`,
   regex`^${CONDITION_BESIDE_PRICE}(?:[ ,/+]+${CONDITION_BESIDE_PRICE}){1,5}$`,
   // A discount rate: ~80%
   /^[~-] ?\d+ ?%|^\d{1,2} ?%$/,

@@ -1,7 +1,14 @@
 import { findTerms } from './classification/findTerms.js';
 import { regex } from './regex.js';
 import { PACK_UNIT, VOUCHER } from './vocabulary/amounts.js';
-import { ANNOUNCEMENT, COUPON, MOBILE_PLAN, REWARD, ROUNDUP } from './vocabulary/postTypes.js';
+import {
+  ANNOUNCEMENT,
+  CARRIER_BILLING,
+  COUPON,
+  MOBILE_PLAN,
+  REWARD,
+  ROUNDUP,
+} from './vocabulary/postTypes.js';
 
 /** Beside the name of a points service, an amount below this is a reward. */
 const MAX_REWARD_AMOUNT = 1000;
@@ -13,7 +20,8 @@ const MAX_COUPON_AMOUNT = 100_000;
 const COUPON_PATTERN = regex`(?<!e)${COUPON}(?! ?(?:적용|가|다운|필요|전))`;
 const ROUNDUP_PATTERN = regex`${ROUNDUP}|(?:최대|~|up ?to) ?~?\d+ ?(?:%|퍼|프로)`;
 const ANNOUNCEMENT_PATTERN = regex`${ANNOUNCEMENT}|(?<![\d.])\d{1,2} ?%$`;
-const MOBILE_PLAN_PATTERN = regex`${MOBILE_PLAN}|\d분.*\d ?(?:gb|기가)|(?:gb|기가).*\d{3}분`;
+const CARRIER_BILLING_PATTERN = regex`${CARRIER_BILLING}.*(?:할인|혜택)`;
+const MOBILE_PLAN_PATTERN = regex`${MOBILE_PLAN}|통화.*데이터|\d분.*\d ?(?:gb|기가)|(?:gb|기가).*\d{3}분`;
 const BENEFIT_PATTERNS = [
   COUPON_PATTERN,
   regex`(?<![가-힣])${REWARD}`,
@@ -27,6 +35,8 @@ const BENEFIT_PATTERNS = [
 const SPECIFICATION = regex`\d ?(?:${PACK_UNIT}(?!월|인트)|tb|인치|만 ?원권)|[a-z]-?\d{3}|\d{3}[a-z]`;
 /** A voucher with a rate but no face value stands for every denomination: "기프트카드 7%". */
 const VOUCHER_OF_ANY_VALUE = regex`^\D*${VOUCHER} ?[\d.]+ ?%\D*$`;
+/** "5만원/3만원", "1/2/3만원권", "1~10만원권" */
+const SEVERAL_FACE_VALUES = /\d[만천]원?권? ?[/,·] ?\d+[만천]|(?<![\d,])\d{1,2}[/~,]\d+만 ?원?권/;
 const MORE_PRODUCTS = /(?: 등|[ \da-z개]외)(?= |\d|$)/i;
 const PRODUCT_LIST = /[가-힣](?: ?[/,·] ?[가-힣][가-힣 ]*){2}/;
 const ASIDE = /\([^()]*\)/g;
@@ -46,7 +56,9 @@ function namesProduct(text, isPriced) {
 
 function isPromotion({ body, clause, price, mallName }) {
   const amount = price?.value ?? 0;
-  if (amount > MAX_COUPON_AMOUNT || (amount > 0 && clause.price?.hasShippingField)) return false;
+  if (amount > 0 && clause.price?.hasShippingField) return false;
+  if (CARRIER_BILLING_PATTERN.test(body)) return true;
+  if (amount > MAX_COUPON_AMOUNT) return false;
 
   const text = body.replace(ASIDE, ' ');
   return offersBenefit(text, { price, mallName }) && !namesProduct(text, amount > 0);
@@ -56,6 +68,8 @@ function isRoundup({ clause, price }) {
   if (clause.price?.form === 'several' || price?.form === 'varied') return true;
 
   const text = clause.description.replace(ASIDE, ' ').trim();
+  if (SEVERAL_FACE_VALUES.test(text)) return true;
+
   const [firstProduct, ...otherProducts] = text.split(MORE_PRODUCTS);
   const hasMoreProducts = otherProducts.length > 0;
   if (hasMoreProducts && (!price || price.form === 'from')) return true;

@@ -9,6 +9,8 @@ describe('isSingleProduct', () => {
     ['a payment discount', '편의점 1만원 이상 결제시 30% 할인'],
     ['a mobile plan', '알뜰폰 100GB 4개월 (월 1,900원)'],
     ['a voucher without a face value', '게임 기프트카드 7% 할인 (93,000원/무료)'],
+    ['a voucher with several face values', '문화상품권 5만원/3만원 (46,500원/무료)'],
+    ['a voucher with a range of face values', '기프트코드 1~10만원권'],
     ['a sale without a price', '햇살상회 여름 세일'],
     ['a roundup at one price', '여름 반팔티 모음전 (9,900원/무료)'],
     ['a list of products', '샌들/운동화/모자 외 (9,900원/무료)'],
@@ -38,6 +40,12 @@ describe('isSingleProduct', () => {
 describe('the price of a promotion', () => {
   it('is not the reward', () => {
     assert.equal(parseTitle({ title: '[네이버페이] 방송 시청 5원' }).price, null);
+  });
+
+  it('is not the spending limit of a carrier billing discount', () => {
+    const post = { title: '휴대폰결제 최대 30% 할인', boardPrice: '500,000원' };
+
+    assert.equal(parseTitle(post).price, null);
   });
 
   it("is not the coupon's amount in the price column", () => {

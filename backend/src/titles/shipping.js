@@ -7,6 +7,7 @@ import {
   ELECTRONIC_DELIVERY,
   FREE_SHIPPING,
   FREE_SHIPPING_FIELD,
+  OTHER_FREE_BENEFIT,
   PAID_SHIPPING,
   QUANTITY_UNIT,
   SHIPPING_CONDITION,
@@ -17,7 +18,7 @@ import {
 /** A larger amount in the shipping field is a second price. */
 const MAX_SHIPPING_FEE = 50_000;
 
-const FREE = `(?:${FREE_SHIPPING}|무료(?! ?(?:반품|교환|체험|배포|증정)))`;
+const FREE = `(?:${FREE_SHIPPING}|무료(?! ?${OTHER_FREE_BENEFIT}))(?! ?아님)`;
 const FEE = String.raw`₩? ?(?<amount>\d{1,2}[,.]?\d{3}|\d00|\d천|0)(?![\d,.]*\d) ?원?`;
 const MINIMUM = '(?: ?(?:이상|↑))?(?: ?(?:구매|주문))?(?: ?시)?';
 const FIELD_START = String.raw`(?:[/\\]|(?<!\d),) ?`;
@@ -31,7 +32,7 @@ const CONDITION_RULES = [
   [regex`${FREE} ?\( ?${SHIPPING_MEMBERSHIP}`, () => '멤버십 무료배송'],
   // 3만 이상 무료
   [
-    regex`(?<amount>[\d.]{1,4}만(?:\d천)?|[\d,]{4,7}(?= ?원? ?이상)) ?원?${MINIMUM} ?${FREE}`,
+    regex`(?<amount>[\d.]{1,4}만(?:\d천)?|[\d,]{4,7}(?= ?원? ?(?:이상|↑))) ?원?${MINIMUM} ?${FREE}`,
     ({ amount }) => `${formatThreshold(amount)} 이상 무료배송`,
   ],
   // 2장 이상 무배. Without 이상 the count must start the field, since "양말 10개 무배" is a pack.
@@ -41,15 +42,21 @@ const CONDITION_RULES = [
   ],
   // 선착순 무배
   [regex`${SHIPPING_CONDITION} ?${FREE}|/ ?${CONDITIONAL_DELIVERY} ?\)`, () => '조건부 무료배송'],
+  // 무료(3만원 이상)
+  [
+    regex`${FREE} ?\( ?[\d,.]+[만천]? ?(?:원|${QUANTITY_UNIT})? ?(?:이상|↑)${MINIMUM} ?\)`,
+    () => '조건부 무료배송',
+  ],
   [/픽업 ?무료|\/ ?(?:매장 ?)?픽업/, () => '매장 픽업'],
 ];
 
 const FEE_ANYWHERE = regex`${SHIPPING_FEE}[ :]*${FEE}`;
 // An amount that comes after 무료 or 무배 is a remark, not the fee.
 const FEE_IN_FIELD = regex`^[^무]*?${FIELD_START}${FEE}(?:${FIELD_END}| ?${PAID_SHIPPING}|,| (?!원|${NON_PRICE_SUFFIX}))`;
-const FREE_ANYWHERE = regex`(?:(?<![가-힣])|(?<=[원개팩]))${FREE_SHIPPING}|무료 ?배송|/ ?무료 ?\)`;
+const FREE_ANYWHERE = regex`(?:(?<![가-힣])|(?<=[원개팩]))${FREE_SHIPPING}(?! ?아님)|무료 ?배송|/ ?무료 ?\)`;
 const FREE_IN_FIELD = regex`${FREE}|${FIELD_START}(?:${FREE_SHIPPING_FIELD}${FIELD_END}|${ELECTRONIC_DELIVERY})`;
-const PAID = regex`(?<![가-힣])${PAID_SHIPPING}|/ ?유료`;
+// A fee in a foreign currency has no won amount: "($248/직배 $8.5)".
+const PAID = regex`(?<![가-힣])${PAID_SHIPPING}|/ ?유료(?!회원)|/ ?(?:직배 ?)?[$€¥£][\d.,]+\)`;
 
 function parseWon(text) {
   return findAmounts(`${text}원`)[0]?.value ?? null;
@@ -85,15 +92,21 @@ function parseShippingText(field, otherText = '') {
   return PAID.test(text) ? { shippingFee, shippingNote: '배송비 별도' } : null;
 }
 
+function parseTitleShipping({ head, qualifier, price, terms, tail }, labels) {
+  const textBefore = [...labels, head, qualifier].join('\n');
+  const textAfter = terms + tail;
+  // After the first of several prices, a bare amount is the next price and not a fee.
+  return price?.form === 'several' && !price.hasShippingField
+    ? parseShippingText('', `${textAfter}\n${textBefore}`)
+    : parseShippingText(textAfter, textBefore);
+}
+
 /**
  * Parses shipping into `{ shippingFee, shippingNote }`. The fee is null when it is unstated, or
  * free only on a condition.
  */
 export function parseShipping({ clause, labels, columns }) {
-  const fromTitle = parseShippingText(
-    clause.terms + clause.tail,
-    [...labels, clause.head, clause.qualifier].join('\n'),
-  );
+  const fromTitle = parseTitleShipping(clause, labels);
   const fromColumn = parseShippingText(`/${columns.shipping.replace(/^배송비(?! ?별도)/, '')}`);
 
   // Writers put 무료 in the column and keep its condition for the title.

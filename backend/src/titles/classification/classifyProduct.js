@@ -1,17 +1,24 @@
 import { compact, uniq } from 'es-toolkit';
-import { APP_STORES, CONSOLE_GAME_STORES, PC_GAME_STORES } from '../vocabulary/malls.js';
+import { AMBIGUOUS_BRANDS } from '../vocabulary/compounds.js';
+import {
+  APP_STORES,
+  CONSOLE_GAME_STORES,
+  FLIGHT_STORES,
+  PC_GAME_STORES,
+} from '../vocabulary/malls.js';
 import { selectCategory } from './category.js';
 import { findTerms } from './findTerms.js';
 import { findMainProductTerms } from './mainProduct.js';
 
 const MAX_BRAND_TAGS = 2;
 
-/** Games and apps are named with any words (Coffee Talk), so their store limits the category. */
-const SOFTWARE_STORES = new Map(
+/** Games, apps and flights are named with any words (Coffee Talk), so their store limits the category. */
+const SINGLE_KIND_STORES = new Map(
   [
     [PC_GAME_STORES, { categories: ['game'], defaultKind: 'PC게임' }],
     [CONSOLE_GAME_STORES, { categories: ['game'], defaultKind: '콘솔게임' }],
     [APP_STORES, { categories: ['digital', 'game'], defaultKind: '앱' }],
+    [FLIGHT_STORES, { categories: ['travel'], defaultKind: '항공권' }],
   ].flatMap(([malls, store]) => malls.map(({ name }) => [name, store])),
 );
 
@@ -23,11 +30,10 @@ function selectBrands(terms, mallName, category) {
   // A brand's own store leaves the brand out of the title: "[버거킹] 와퍼".
   const storeBrands = terms.brands.length === 0 && mallName ? findTerms(mallName).brands : [];
   const canLead = category !== 'food' && category !== 'game';
+  const leadsName = ({ index, name }) => canLead && index === 0 && !AMBIGUOUS_BRANDS.includes(name);
   return [
     ...storeBrands.filter((brand) => brand.category === category),
-    ...terms.brands.filter(
-      (brand) => brand.category === category || (canLead && brand.index === 0),
-    ),
+    ...terms.brands.filter((brand) => brand.category === category || leadsName(brand)),
   ];
 }
 
@@ -37,7 +43,7 @@ function selectBrands(terms, mallName, category) {
  */
 export function classifyProduct(deal) {
   const terms = findMainProductTerms(deal.name);
-  const store = SOFTWARE_STORES.get(deal.mallName);
+  const store = SINGLE_KIND_STORES.get(deal.mallName);
   const category = selectCategory(deal, terms, store?.categories);
 
   const brandTags = uniq(selectBrands(terms, deal.mallName, category).map(({ name }) => name));

@@ -52,6 +52,12 @@ describe('the tags of a deal', () => {
     ['prefer a machine to its parts', '게이밍 노트북 RTX5060 SSD', ['노트북']],
     ['omit a brand that only starts a word', '애플망고', ['망고']],
     ['omit a brand of another category', '하리보 애플 젤리', ['하리보', '젤리']],
+    ['omit a leading brand that is also a word', '애플 비니거 샴푸', ['샴푸']],
+    ['look past a memory size', 'RTX5070 32G 1TB 완본체', ['데스크탑']],
+    ['name the venue of a ticket', '햇살 찜질스파 이용권', ['스파']],
+    ['fall back to a ticket of any venue', '햇살 목장 주중 이용권', ['이용권']],
+    ['tell a subscription from a ticket', '햇살뮤직 3개월 이용권', ['구독']],
+    ['tell a heated mat from a rug', '카본 매트 싱글', ['온열매트']],
     ['omit a kind that only ends a word', '듀얼인버터', []],
     ['omit a one-syllable kind inside a word', '모둠튀김', []],
   ]) {
@@ -64,6 +70,12 @@ describe('the tags of a deal', () => {
     assert.deepEqual(classifyProduct({ name: '와퍼', mallName: '버거킹' }).tags, [
       '버거킹',
       '햄버거',
+    ]);
+  });
+
+  it('name a flight by its store', () => {
+    assert.deepEqual(classifyProduct({ name: '부산-나리타', mallName: '네이버항공권' }).tags, [
+      '항공권',
     ]);
   });
 

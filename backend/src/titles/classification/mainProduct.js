@@ -6,6 +6,8 @@ import { findTerms } from './findTerms.js';
 const EXTRAS_START = /\(|\+ ?[^\d ]| 외/g;
 /** Where a size or count begins. Words after it describe the product: "샴푸 1L 레몬". */
 const QUANTITY_START = globalRegex`\d ?${PACK_UNIT}(?![a-z])`;
+/** In "RTX5070 12G 완본체" the G is gigabytes, and the head noun is still to come. */
+const MEMORY_SIZE = /(?<!\d)(?:8|12|16|24|32|48|64|128|256|512)G/g;
 
 /** Returns the index of the first match of `pattern` after the first of `terms`. */
 function findBoundary(name, pattern, terms) {
@@ -19,7 +21,8 @@ function selectBefore(terms, end) {
 
 /** Korean puts the head noun last, so the last kind wins unless it is only a flavor or a part. */
 function selectHeadKind(name, kinds) {
-  const leadingKinds = selectBefore(kinds, findBoundary(name, QUANTITY_START, kinds));
+  const text = name.replace(MEMORY_SIZE, (size) => ' '.repeat(size.length));
+  const leadingKinds = selectBefore(kinds, findBoundary(text, QUANTITY_START, kinds));
   return leadingKinds.findLast(({ isModifier }) => !isModifier) ?? leadingKinds.at(-1);
 }
 

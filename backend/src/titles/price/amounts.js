@@ -42,12 +42,15 @@ function parseKoreanNumber({ tenThousands = '0', thousands = '0', hundreds = '0'
 const parseForeignNumber = ({ number }) => parseDecimal(number);
 const parseWonNumber = ({ number }) => parseWholeNumber(number);
 
-const BELOW_TEN_THOUSAND = String.raw`(?: ?(?<thousands>\d)천)?(?: ?(?<hundreds>\d)백)?(?: ?(?<ones>\d,?\d{3})(?= ?원))?`;
+const BELOW_TEN_THOUSAND = String.raw`(?: ?(?<thousands>\d)천)?(?: ?(?<hundreds>\d)백)?(?: ?(?<ones>(?:\d,?)?\d{3})(?= ?원))?`;
 
 /** The ways to write an amount. Where two forms overlap, the earlier one wins. */
 const AMOUNT_FORMS = [
-  // $3.49
-  [globalRegex`(?:us ?)?(?<symbol>[$¥€£]) ?(?<number>${NUMBER})(?:달러)?`, parseForeignNumber],
+  // $3.49, USD 3.49
+  [
+    globalRegex`(?:us ?)?(?<symbol>[$¥€£]|\busd) ?(?<number>${NUMBER})(?:달러)?`,
+    parseForeignNumber,
+  ],
   // 3.49달러
   [globalRegex`(?<number>${NUMBER}) ?(?<symbol>${CURRENCY})${UNIT_END}`, parseForeignNumber],
   // 12만 9천원, 1.2만, and the slang 1.2발
@@ -60,7 +63,9 @@ const AMOUNT_FORMS = [
   // ₩12,900
   [globalRegex`₩ ?(?<number>${NUMBER})(?: ?원)?`, parseWonNumber],
   // 12,900원, and its typos. After a space, 원 must not start another word (원피스).
-  [globalRegex`(?<number>${NUMBER})(?:[원윈웡]| 원${UNIT_END})`, parseWonNumber],
+  [globalRegex`(?<number>${NUMBER})(?:[원윈웡웜]| 원${UNIT_END}| ?krw)`, parseWonNumber],
+  // 12,900월. These typos are also words, so they need a thousands separator.
+  [globalRegex`(?<number>${NUMBER})(?<=,\d{3})[월워언]${UNIT_END}`, parseWonNumber],
 ];
 
 // A shorter number without a unit is a count.
@@ -113,6 +118,11 @@ export function findAmounts(text) {
 /** Converts a figure whose 만 is implied, such as "2.9", to won. */
 export function parseImpliedTenThousands(text) {
   return parseKoreanNumber({ tenThousands: text });
+}
+
+/** Whether `value` is whole thousands of won, as face values and discounts are. */
+export function isRoundAmount(value) {
+  return value % 1000 === 0;
 }
 
 export function isSameAmount(first, second) {

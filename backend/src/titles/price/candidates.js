@@ -8,25 +8,27 @@ import {
   VOUCHER,
 } from '../vocabulary/amounts.js';
 import { SHIPPING_WORD } from '../vocabulary/shipping.js';
-import { findAmounts, FREE_PRICE, isSameAmount, parseImpliedTenThousands } from './amounts.js';
+import { findAmounts, FREE_PRICE, isRoundAmount, isSameAmount } from './amounts.js';
+import { applyImpliedUnit, isBarePrice } from './bareNumbers.js';
 
 /** Boards whose writers drop the 만, so that "2.9" is 29,000 won. */
 const IMPLIED_UNIT_BOARDS = ['eomisae'];
-const IMPLIED_UNIT_FIGURE = /^\d{1,2}\.[1-9]$/;
-const IMPLIED_UNIT_SUFFIX = /^(?:$|,| ?~|부터| ?\(| (?:외|등|무배|유배))/;
-const VERSION_PREFIX = /(?:[^ ]|블루투스 |usb |hdmi |ver\.? |사이즈 |us |uk )$/i;
 
-// What follows the slash of a price: a shipping word, a truncation mark or a fee.
-const SHIPPING_FIELD = String.raw`(?:[^/()]{0,14}${SHIPPING_WORD}| ?…| ?(?:무|0|\d{1,2}[,.]?\d00) ?원? ?(?:[)\]…]|$))`;
+// What follows the slash of a price: a shipping word, a truncation mark or a round fee.
+const SHIPPING_FIELD = String.raw`(?:[^/()]{0,14}${SHIPPING_WORD}| ?…| ?(?:무|0|\d[,.]?\d00|[1-4]\d[,.]?[05]00) ?원? ?(?:[)\]…]|$))`;
 const SHIPPING_FIELD_FOLLOWS = regex`^(?: ?(?:~|부터|대|원))* ?/${SHIPPING_FIELD}`;
-const SHIPPING_WORD_FOLLOWS = /^[ ~,(]*(?:무배|무료|유배|배송비)/;
 
 // In "15% 적립 79,000원" the prefix belongs to the rate.
 const NON_PRICE_BEFORE = regex`(?:(?<!% ?)${NON_PRICE_PREFIX}|${NET_PRICE_PREFIX})[ :]*(?:약 ?)?$`;
 const NON_PRICE_AFTER = regex`^ ?${NON_PRICE_SUFFIX}(?!가|중| ?적용[/)])`;
 const DISCOUNT_LIMIT_BEFORE = /최[대소] ?$/;
 const VOUCHER_PATTERN = regex`${VOUCHER}`;
-const EARLIER_FACE_VALUE = /[\d만천] ?원|만 ?권/;
+// The amount after a face value is the price, unless it continues a list: "5만원/3만원".
+const EARLIER_FACE_VALUE = /(?:[\d만천] ?원|만 ?권)(?!권?[/·])/;
+// 1만원 9,090원
+const FACE_VALUE_THEN_PRICE = /^\d+[만천]원 \d[\d,]{3}/;
+// Both amounts are discounts in "피자 8천원, 치킨 7천원 할인".
+const LISTED_DISCOUNT = /^\d+[만천]원 ?[,/&] ?[^()]+ \d+[만천]원 ?할인/;
 const FREE_SHIPPING_THRESHOLD = /^\d{1,2}만 ?원? ?(?:무배|무료)/;
 
 /** Words that stand in place of an amount. */
@@ -41,19 +43,11 @@ const PRICE_WORDS = [
   [FREE_PRICE, /(?<=[([] ?)(?:무료|공짜)(?= ?\/)/],
 ];
 
-/** Whether a number without a currency is written the way prices are, not models and sizes. */
-function isBarePrice({ text, value, before, after, bracket, hasShippingField }) {
-  if (bracket && hasShippingField) return text === '0' || /\d{3}/.test(text);
-  if (value === null || value < 1000) return false;
-  if (hasShippingField || SHIPPING_WORD_FOLLOWS.test(after)) return /[,.]|0$/.test(text);
-  // "Warhammer 40,000" and "10,000 루멘" are round, so a round number needs a delimiter.
-  if (/,|\..+\./.test(text)) return value % 1000 !== 0 || /[([/] ?$|[가-힣]$/.test(before);
-  return after === '' && value % 10 === 0 && / \/ ?$/.test(before);
-}
-
 /** Whether a round amount is part of the name, as in a voucher or a gift of points. */
-function isFaceValue({ value, form, before, after, bracket, hasShippingField }, columnPrice) {
-  if (hasShippingField || value % 1000 !== 0) return false;
+function isFaceValue(candidate, columnPrice) {
+  const { text, value, form, before, after, bracket, hasShippingField } = candidate;
+  if (hasShippingField || !isRoundAmount(value)) return false;
+  if (FACE_VALUE_THEN_PRICE.test(text + after)) return true;
   const isVoucher = VOUCHER_PATTERN.test(before + after);
   if (!columnPrice?.value) return isVoucher && !bracket && !EARLIER_FACE_VALUE.test(before);
   return isVoucher || (!bracket && form === 'exact' && !isSameAmount(value, columnPrice.value));
@@ -63,20 +57,10 @@ function isPrice(candidate, columnPrice) {
   const { text, before, after, hasUnit, hasShippingField } = candidate;
   if (!hasUnit && !isBarePrice(candidate)) return false;
   if (NON_PRICE_BEFORE.test(before) || NON_PRICE_AFTER.test(after)) return false;
+  if (LISTED_DISCOUNT.test(text + after)) return false;
   if (DISCOUNT_LIMIT_BEFORE.test(before) && !hasShippingField) return false;
   if (/[(/] ?$/.test(before) && FREE_SHIPPING_THRESHOLD.test(text + after)) return false;
   return !isFaceValue(candidate, columnPrice);
-}
-
-function applyImpliedUnit(candidate) {
-  const { text, before, after } = candidate;
-  const isImplied =
-    IMPLIED_UNIT_FIGURE.test(text) &&
-    IMPLIED_UNIT_SUFFIX.test(after) &&
-    !VERSION_PREFIX.test(before);
-  return isImplied
-    ? { ...candidate, value: parseImpliedTenThousands(text), hasUnit: true }
-    : candidate;
 }
 
 function findPriceWords(text) {

@@ -9,7 +9,7 @@ import {
 } from '../vocabulary/amounts.js';
 import { ANNOUNCEMENT, ROUNDUP } from '../vocabulary/postTypes.js';
 import { SHIPPING_MEMBERSHIP } from '../vocabulary/shipping.js';
-import { findAmounts, FREE_PRICE } from './amounts.js';
+import { findAmounts, FREE_PRICE, isSameAmount } from './amounts.js';
 
 /** Writers fill a mandatory price column with 1 or 10 when there is no price. */
 const MAX_PLACEHOLDER_PRICE = 10;
@@ -19,7 +19,7 @@ const TYPO_RATIO = 5;
 const VARIED_PATTERN = regex`${VARIED_PRICE}`;
 const SALE_PATTERN = regex`${ANNOUNCEMENT}|${ROUNDUP}|특가`;
 const GIVEAWAY_PATTERN = regex`${GIVEAWAY}`;
-const LONE_FREE_WORD = regex`(?<!(?:${FREE_SERVICE}|${SHIPPING_MEMBERSHIP}) ?)무료(?: ?[()\]…]|[ !.]*$| ?${FREE_ITEM})`;
+const LONE_FREE_WORD = regex`(?<!(?:${FREE_SERVICE}|${SHIPPING_MEMBERSHIP}) ?)무료(?: ?[()\]…:~\d]|[ !.]*$| ?${FREE_ITEM})|\(free\)`;
 const NET_PRICE = regex`${NET_PRICE_PREFIX} ?(?=\d)`;
 
 /** Parses a board's price column, which is free text, or returns null if it states no price. */
@@ -34,17 +34,19 @@ export function parsePriceColumn(column) {
   return amount.value === null || isPlaceholder ? null : amount;
 }
 
-/** 무료 means shipping after an amount and a slash, and alone in a marketplace deal's bracket. */
+/** 무료 means shipping after an amount and a slash, and at the end of a marketplace deal's bracket. */
 function isFreeShipping(title, mallName) {
   if (/\d[^()]*\/ ?무료 ?\)/.test(title)) return true;
-  return findMarketplace(mallName ?? '') !== null && /\( ?무료 ?\)/.test(title);
+  return findMarketplace(mallName ?? '') !== null && /[(/] ?무료 ?\)/.test(title);
 }
 
-/** Finds what a title without a price says about it: that the item is free, or its net price. */
-function findImpliedPrice(title, mallName) {
+function findNetPrice(title) {
   const [, textAfterNetPrefix = ''] = title.split(NET_PRICE);
-  const [netPrice] = findAmounts(textAfterNetPrefix);
-  if (netPrice?.hasUnit) return { ...netPrice, form: 'net' };
+  const [amount] = findAmounts(textAfterNetPrefix);
+  return amount?.hasUnit ? { ...amount, form: 'net' } : null;
+}
+
+function findFreePrice(title, mallName) {
   return LONE_FREE_WORD.test(title) && !isFreeShipping(title, mallName) ? FREE_PRICE : null;
 }
 
@@ -76,5 +78,9 @@ export function resolvePrice({ title, titlePrice, columnPrice, mallName }) {
   if (titlePrice) return titlePrice;
   // Writers also enter 0 for a sale, which has no one price.
   if (columnPrice?.value === 0 && SALE_PATTERN.test(title)) return null;
-  return columnPrice ?? findImpliedPrice(title, mallName);
+
+  const netPrice = findNetPrice(title);
+  // A column that repeats the net price would enter the history as a false low.
+  if (netPrice && isSameAmount(netPrice.value, columnPrice?.value)) return netPrice;
+  return columnPrice ?? netPrice ?? findFreePrice(title, mallName);
 }

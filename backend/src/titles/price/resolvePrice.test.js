@@ -17,6 +17,7 @@ describe("a board's price column", () => {
     ["loses to the title's price when it is zero", '키보드 39,000원', '0원', 39_000],
     ['means free when it is zero', '달빛 정원', '0원', 0],
     ['is ignored when it is zero on a sale', '여름 의류 최대 70% 세일', '0원', null],
+    ['is ignored when it repeats the net price', '노트북 체감 88만원', '882,140원', null],
     ['is ignored when it is a placeholder', '키보드', '1원', null],
     ['is ignored when it holds dollars under a won sign', '키보드', '￦ 52.69 (KRW)', null],
     ['is ignored when it says that prices vary', '키보드', '가격별상이', null],

@@ -19,3 +19,9 @@ export const VARIANT_SUFFIX = buildAlternation(`
 
 /** Endings that leave a brand recognizable, however short it is: 펩시제로, 네파키즈. */
 export const BRAND_SUFFIX = buildAlternation('제로 키즈 코리아 공식 공홈 식품 제과 제약');
+
+/** Brands that are also everyday words or other companies, so they count only in their category. */
+export const AMBIGUOUS_BRANDS = parseWords(`
+  애플 보스 레이저 델 캐논 컬러풀 사파이어 크리에이티브 오디세이 갤럭시 포스트 크라운 종가 팔도
+  스파클 투게더 이클립스 너구리 카누 맥심 조지아 엑설런트 코디 밀레 자라 챔피온 슈프림 디스커버리
+`);

@@ -6,6 +6,8 @@ export const SALES_WORD = buildAlternation(`
   할인 할인중 세일 행사 추가_할인 끌올 인기글 재입고 리스탁 취소분 선착순 한정_수량 기간_한정
   예약_판매 예약_구매 사전_예약 예판 무료_반품 오늘만 단_하루 앱_전용 관부가세_포함 강추
   deal 품절_임박 마감_임박 임박_할인 공동_구매 스타_배송 로켓_배송 국내_배송 전국_무료_배송
+  가격_인하 하루_특가 임박_특가 출시_특가 라방_할인 블프 얼리_블프 사이버_먼데이
+  광군제 광군절 십일절 빅스마일 추석_맞이 설_맞이 명절_맞이
 `);
 
 /** Words that show the text of a bracket to be about the deal and not about the product. */
@@ -17,6 +19,7 @@ export const NOTICE_WORD = buildAlternation(`
   예약 예판 오늘 내일 자정 오전 오후 부터 까지 남음 하루만 라이브 라방 live
   무료 무배 유배 배송 발송 출고 수령 픽업 반품 관세 관부가세 개당 병당 캔당 팩당 장당
   공식 직영 인증점 신선집중 아빠새 런미새 kt만
+  블랙_프라이데이 사이버_먼데이 광군제 광군절 빅스마일 추가_링크
 `);
 
 /** Words that may precede the first label without a bracket of their own. */

@@ -12,9 +12,12 @@ export const COUPON = buildAlternation(`
   추가_충전
 `);
 
+/** Paying through a phone bill. The amounts in these posts are spending limits. */
+export const CARRIER_BILLING = buildAlternation('콘텐츠_페이 컨텐츠_페이 휴대폰_결제');
+
 /** Words that announce many products at once. */
 export const ROUNDUP = buildAlternation(`
-  모음 모음전 기획전 할인전 특가전 혜택전 균일가전 브랜드전 특집 전단 전상품 전품목 라인업 장보기
+  모음 모음전 기획전 할인전 특가전 혜택전 균일가전 브랜드전 특집 전단 전상품 전제품 전품목 라인업 장보기
   패밀리_세일 시즌_오프 클리어런스 브랜드_데이 브랜드_위크 페스타 블랙_프라이데이 빅스마일데이
   살만한 곡괭이 여러_가지 등등 원딜 외_다수 외_다양
 `);
@@ -22,6 +25,7 @@ export const ROUNDUP = buildAlternation(`
 /** Words that announce a sale or other news when a title states no price. */
 export const ANNOUNCEMENT = buildAlternation(`
   세일 sale 할인 행사 이벤트 프로모션 경품 감사제 공지 안내 예고 라방 라이브_방송 쇼핑_라이브
+  블프 사이버_먼데이 광군제 광군절 십일절 알급날
 `);
 
 export const MOBILE_PLAN = buildAlternation(
