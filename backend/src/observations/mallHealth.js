@@ -19,7 +19,8 @@ export async function recordOutcomes({ db, clock }, { mallName, counts }, transa
     `INSERT INTO mall_outcomes (day, mall_name, outcome, count)
      SELECT $day, $mallName, key, value::integer FROM json_each_text($counts)
      WHERE value::integer > 0 ORDER BY key
-     ON CONFLICT (day, mall_name, outcome) DO UPDATE SET count = mall_outcomes.count + excluded.count`,
+     ON CONFLICT (day, mall_name, outcome)
+     DO UPDATE SET count = mall_outcomes.count + excluded.count`,
     { day: toKoreanDay(clock.now()), mallName, counts: JSON.stringify(counts) },
     transaction,
   );

@@ -79,12 +79,14 @@ export function findItemReferences({ db }, { itemKey, limit }) {
       WHERE mall_item_key = $itemKey AND status <> 'deleted' AND is_single_product
       ORDER BY posted_at DESC LIMIT $limit)
      UNION
-     (SELECT name, price, is_used FROM observed_items JOIN seller_offers USING (product_id, item_key)
+     (SELECT name, price, is_used
+      FROM observed_items JOIN seller_offers USING (product_id, item_key)
       WHERE item_key = $itemKey ORDER BY seen_at DESC LIMIT $limit)`,
     { itemKey, limit },
   );
 }
 
+/** Must run before the offers move: its row locks wait for any batch that is recording them. */
 export async function moveObservedItems({ db }, { sourceId, targetId }, transaction) {
   await db.ObservedItem.update(
     { productId: targetId },

@@ -35,7 +35,7 @@ function isReferencedOption(item, option, reference) {
 export function selectOption(item, reference) {
   const matches = item.options.filter((option) => isReferencedOption(item, option, reference));
   const prices = uniq(matches.map((option) => option.price));
-  // Where several prices fit, a cheaper one may be a refill or a case. The heading's is the product.
+  // Of several prices that fit, a cheaper one may be a refill or a case, so the heading's wins.
   const price = prices.length === 1 ? prices[0] : prices.find((value) => value === item.price);
   if (!price) return null;
   return { price, inStock: matches.some((option) => option.price === price && option.inStock) };

@@ -5,7 +5,7 @@ const ITEM_ID_PATTERN = /^[\w-]{1,64}$/;
 /** Creates an extractor that returns the first group of `pathPattern`. */
 export const inPath = (pathPattern) => (url) => url.pathname.match(pathPattern)?.[1];
 
-/** Creates an extractor that returns the query parameter `name`, on paths that match `pathPattern`. */
+/** Creates an extractor of the query parameter `name`, for paths that match `pathPattern`. */
 export const inQuery =
   (name, pathPattern = /^/) =>
   (url) =>

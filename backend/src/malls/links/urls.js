@@ -1,4 +1,4 @@
-/** Parses `text` as an http(s) URL, relative to `baseUrl` if given. Returns null for anything else. */
+/** Parses `text` as an http(s) URL, relative to `baseUrl` if given. Returns null otherwise. */
 export function parseHttpUrl(text, baseUrl) {
   if (typeof text !== 'string' || text.trim() === '') return null;
   const url = URL.parse(text, baseUrl);
