@@ -1,5 +1,5 @@
-export const up = ({ context: sequelize }) =>
-  sequelize.query(`
+export const up = ({ context: transaction }) =>
+  transaction.query(`
     CREATE TABLE worker_heartbeats (
       pool_id    text PRIMARY KEY,
       updated_at timestamptz NOT NULL

@@ -1,5 +1,5 @@
-export const up = ({ context: sequelize }) =>
-  sequelize.query(`
+export const up = ({ context: transaction }) =>
+  transaction.query(`
     CREATE TABLE products (
       id             uuid PRIMARY KEY,
       name           text NOT NULL,

@@ -1,5 +1,5 @@
-export const up = ({ context: sequelize }) =>
-  sequelize.query(`
+export const up = ({ context: transaction }) =>
+  transaction.query(`
     CREATE TABLE tracked_posts (
       source_id      smallint NOT NULL,
       source_post_id text NOT NULL,

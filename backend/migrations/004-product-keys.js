@@ -1,5 +1,5 @@
-export const up = ({ context: sequelize }) =>
-  sequelize.query(`
+export const up = ({ context: transaction }) =>
+  transaction.query(`
     CREATE TABLE product_keys (
       id              bigint PRIMARY KEY,
       normalized_key  text NOT NULL,

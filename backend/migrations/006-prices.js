@@ -1,5 +1,5 @@
-export const up = ({ context: sequelize }) =>
-  sequelize.query(`
+export const up = ({ context: transaction }) =>
+  transaction.query(`
     CREATE TABLE seller_offers (
       product_id      uuid NOT NULL REFERENCES products ON DELETE CASCADE,
       item_key        text NOT NULL,

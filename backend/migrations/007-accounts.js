@@ -1,5 +1,5 @@
-export const up = ({ context: sequelize }) =>
-  sequelize.query(`
+export const up = ({ context: transaction }) =>
+  transaction.query(`
     CREATE TABLE users (
       id            uuid PRIMARY KEY,
       auth_sub      text NOT NULL UNIQUE,

@@ -1,5 +1,5 @@
-export const up = ({ context: sequelize }) =>
-  sequelize.query(`
+export const up = ({ context: transaction }) =>
+  transaction.query(`
     CREATE TABLE keywords (
       id             uuid PRIMARY KEY,
       user_id        uuid NOT NULL REFERENCES users ON DELETE CASCADE,
