@@ -14,8 +14,9 @@ import { applyImpliedUnit, isBarePrice } from './bareNumbers.js';
 /** Boards whose writers drop the 만, so that "2.9" is 29,000 won. */
 const IMPLIED_UNIT_BOARDS = ['eomisae'];
 
+const ROUND_FEE = String.raw`0|\d[,.]?\d00|[1-4]\d[,.]?[05]00`;
 // What follows the slash of a price: a shipping word, a truncation mark or a round fee.
-const SHIPPING_FIELD = String.raw`(?:[^/()]{0,14}${SHIPPING_WORD}| ?…| ?(?:무|0|\d[,.]?\d00|[1-4]\d[,.]?[05]00) ?원? ?(?:[)\]…]|$))`;
+const SHIPPING_FIELD = String.raw`(?:[^/()]{0,14}${SHIPPING_WORD}| ?…| ?(?:무|${ROUND_FEE}) ?원? ?(?:[)\]…]|$))`;
 const SHIPPING_FIELD_FOLLOWS = regex`^(?: ?(?:~|부터|대|원))* ?/${SHIPPING_FIELD}`;
 
 // In "15% 적립 79,000원" the prefix belongs to the rate.

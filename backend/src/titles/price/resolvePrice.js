@@ -19,7 +19,10 @@ const TYPO_RATIO = 5;
 const VARIED_PATTERN = regex`${VARIED_PRICE}`;
 const SALE_PATTERN = regex`${ANNOUNCEMENT}|${ROUNDUP}|특가`;
 const GIVEAWAY_PATTERN = regex`${GIVEAWAY}`;
-const LONE_FREE_WORD = regex`(?<!(?:${FREE_SERVICE}|${SHIPPING_MEMBERSHIP}) ?)무료(?: ?[()\]…:~\d]|[ !.]*$| ?${FREE_ITEM})|\(free\)`;
+// 무료 is about the item when no service precedes it, and it ends a phrase or a deadline follows.
+const NOT_AFTER_SERVICE = `(?<!(?:${FREE_SERVICE}|${SHIPPING_MEMBERSHIP}) ?)`;
+const PHRASE_END = String.raw` ?[()\]…:~\d]|[ !.]*$`;
+const LONE_FREE_WORD = regex`${NOT_AFTER_SERVICE}무료(?:${PHRASE_END}| ?${FREE_ITEM})|\(free\)`;
 const NET_PRICE = regex`${NET_PRICE_PREFIX} ?(?=\d)`;
 
 /** Parses a board's price column, which is free text, or returns null if it states no price. */
