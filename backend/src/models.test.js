@@ -8,16 +8,14 @@ const describeColumn = ({ table, column, type, isRequired }) =>
   `${table}.${column} ${type.toLowerCase()}${isRequired ? ' not null' : ''}`;
 
 function listModelColumns() {
-  return Object.values(db.sequelize.models)
-    .filter((model) => model.tableName !== 'migrations')
-    .flatMap((model) =>
-      Object.values(model.getAttributes()).map((attribute) => ({
-        table: model.tableName,
-        column: attribute.field,
-        type: attribute.type.toSql(),
-        isRequired: attribute.primaryKey || attribute.allowNull === false,
-      })),
-    );
+  return Object.values(db.sequelize.models).flatMap((model) =>
+    Object.values(model.getAttributes()).map((attribute) => ({
+      table: model.tableName,
+      column: attribute.field,
+      type: attribute.type.toSql(),
+      isRequired: attribute.primaryKey || attribute.allowNull === false,
+    })),
+  );
 }
 
 function listDatabaseColumns() {

@@ -2,7 +2,7 @@
 export async function resetDatabase({ db }) {
   const deletions = Object.values(db.sequelize.models)
     .map((model) => model.tableName)
-    .filter((table) => !['sources', 'migrations'].includes(table))
+    .filter((table) => table !== 'sources')
     .map((table) => `deleted_${table} AS (DELETE FROM ${table})`);
 
   // Foreign keys are checked at the end of a statement, so one statement needs no table order.

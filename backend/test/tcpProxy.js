@@ -58,6 +58,18 @@ export async function startTcpProxy(targetUrl) {
     links.forEach((link) => link.silencedSockets.push(link.upstream));
   }
 
+  /** Black-holes each new connection that sends `text`. Resolves when the first one does. */
+  function blackHoleOnRequest(text) {
+    return new Promise((resolve) => {
+      breakNewLink = (link) =>
+        link.client.on('data', (chunk) => {
+          if (!chunk.includes(text)) return;
+          silenceLink(link);
+          resolve();
+        });
+    });
+  }
+
   function restore() {
     breakNewLink = noop;
   }
@@ -67,5 +79,14 @@ export async function startTcpProxy(targetUrl) {
     await once(server.close(), 'close');
   }
 
-  return { url: url.href, port: Number(url.port), cut, blackHole, dropReplies, restore, stop };
+  return {
+    url: url.href,
+    port: Number(url.port),
+    cut,
+    blackHole,
+    blackHoleOnRequest,
+    dropReplies,
+    restore,
+    stop,
+  };
 }

@@ -26,8 +26,8 @@ const isJobLocked = async () => (await findLockHolder()) !== null;
 async function createLockedJob(test, { heartbeatAt }) {
   await enqueueJob(context, { name: 'sample' });
   const controller = new AbortController();
-  const taskList = { sample: () => once(controller.signal, 'abort') };
-  const pool = runOnce({ ...createQueueOptions(context), taskList });
+  const aborted = once(controller.signal, 'abort');
+  const pool = runOnce({ ...createQueueOptions(context), taskList: { sample: () => aborted } });
   test.after(() => {
     controller.abort();
     return pool;

@@ -51,6 +51,16 @@ describe('job runner', () => {
     assert.equal(await db.WorkerHeartbeat.count(), 0);
   });
 
+  it('stops without an unhandled rejection while its LISTEN is unanswered', async (test) => {
+    const config = { HEARTBEAT_TIMEOUT_MS: 3000 };
+    const { proxiedContext, proxy, close } = await createProxiedContext(context, config);
+    test.after(close);
+    const listenRequest = proxy.blackHoleOnRequest('LISTEN');
+    const runner = await startJobRunner(proxiedContext, [createJob(test)]);
+    await listenRequest;
+    await runner.stop();
+  });
+
   it('runs an alert job while observations hold every connection', async (test) => {
     const jobs = [
       { name: 'observe', pool: 'observations', run: (jobContext) => jobContext.db.Product.count() },

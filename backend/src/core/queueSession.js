@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { noop, once } from 'es-toolkit';
 import { run } from 'graphile-worker';
 import pg from 'pg';
 import { createConnectionOptions } from './connectionOptions.js';
@@ -6,10 +7,19 @@ import { createQueueOptions } from './jobs.js';
 
 const SHARED_CONNECTION_COUNT = 5;
 
+// A job pool that stops while its LISTEN is unanswered releases that connection twice. pg throws
+// at the second release, which would end the process.
+class IdempotentReleasePool extends pg.Pool {
+  connect(callback) {
+    if (!callback) return super.connect();
+    return super.connect((error, client, release = noop) => callback(error, client, once(release)));
+  }
+}
+
 // Each job pool holds one connection to listen for new jobs. The others claim and complete jobs;
 // the jobs themselves use `context.db`.
 function createConnectionPool({ config, logger }, { jobPoolCount, timeoutMs }) {
-  const pgPool = new pg.Pool({
+  const pgPool = new IdempotentReleasePool({
     ...createConnectionOptions(timeoutMs),
     connectionString: config.DATABASE_URL,
     max: jobPoolCount + SHARED_CONNECTION_COUNT,

@@ -6,10 +6,13 @@ import { registerDatabaseGauges } from '../metrics/databaseGauges.js';
 import { runService } from './runService.js';
 
 const REQUEST_GRACE_PERIOD_MS = 5000;
+// A scrape must succeed while jobs hold every other connection, or the database does not answer.
+const METRICS_POOL_CONFIG = { DATABASE_POOL_SIZE: 1, DATABASE_TIMEOUT_MS: 3000 };
 
 async function startWorker(context) {
-  const { fetcher, pushSender } = context;
-  registerDatabaseGauges(context, jobs);
+  const { db, fetcher, pushSender } = context;
+  const metricsDb = db.openSeparatePool(METRICS_POOL_CONFIG);
+  registerDatabaseGauges({ ...context, db: metricsDb }, jobs);
   const runner = await startJobRunner(context, jobs);
   const closeClients = once(() => Promise.all([fetcher.close(), pushSender.close()]));
 
@@ -18,7 +21,7 @@ async function startWorker(context) {
     const timer = setTimeout(closeClients, REQUEST_GRACE_PERIOD_MS);
     await runner.stop();
     clearTimeout(timer);
-    await closeClients();
+    await Promise.all([closeClients(), metricsDb.close()]);
   }
 
   return { stop };

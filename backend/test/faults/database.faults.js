@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { range } from 'es-toolkit';
 import { withLockHeld } from '../locks.js';
 import { waitUntil } from '../waitUntil.js';
 import { HEARTBEAT_TIMEOUT_MS, startCluster } from './support/cluster.js';
@@ -42,6 +43,19 @@ for (const { adjective, startOutage } of OUTAGES) {
     });
   });
 }
+
+describe('a database connection that is cut again and again', () => {
+  it('loses nothing', async (test) => {
+    const cluster = await startCluster(test);
+    await collectSecondDay(cluster);
+    for (const uptimeMs of range(50, 1500, 50)) {
+      await sleep(uptimeMs);
+      cluster.proxies.database.cut();
+      cluster.proxies.database.restore();
+    }
+    await assertRecovered(cluster);
+  });
+});
 
 describe('an outage that outlasts the heartbeat timeout', () => {
   it('leaves the running job of a live worker locked', async (test) => {

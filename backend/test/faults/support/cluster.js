@@ -19,6 +19,8 @@ export const HEARTBEAT_TIMEOUT_MS = 9000;
 const SERVICE_ENVIRONMENT = {
   PORT: '0',
   METRICS_PORT: '0',
+  // Black-holed connections and their replacements must fit the default max_connections.
+  DATABASE_POOL_SIZE: '4',
   DATABASE_TIMEOUT_MS: '8000',
   HEARTBEAT_TIMEOUT_MS: String(HEARTBEAT_TIMEOUT_MS),
   PUSH_TIMEOUT_MS: '8000',

@@ -6,9 +6,10 @@ import { POOL_CONCURRENCY } from '../../../src/core/jobs.js';
 import { waitUntil } from '../../waitUntil.js';
 import { KEYWORD, SECOND_DAY_PRICE } from './workload.js';
 
-const SCHEDULE_INTERVAL_MS = 12_000;
+const SCHEDULE_INTERVAL_MS = 8000;
 const STATE_CHECK_INTERVAL_MS = 300;
-const MAX_SCHEDULE_COUNT = 15;
+// A post that is first seen after two hours, or 24 schedules, causes no alert.
+const MAX_SCHEDULE_COUNT = 22;
 const REPORTED_LOG_LINE_COUNT = 20;
 
 const STATE_SQL = `SELECT
