@@ -7,6 +7,7 @@ export const up = ({ context: sequelize }) =>
       site_url        text NOT NULL,
       code            text NOT NULL,
       benefit         text NOT NULL,
+      starts_at       date,
       expires_at      date,
       last_checked_at date NOT NULL,
       valid           boolean NOT NULL,

@@ -1,6 +1,6 @@
 import { toKoreanDay } from '@salgak/common/koreanTime';
 import { orderBy, partition } from 'es-toolkit';
-import { getRetentionStart, isCodeValid } from './validity.js';
+import { getRetentionStart, hasStarted, isCodeValid } from './validity.js';
 
 const MAX_INVALID_CODE_COUNT = 50;
 
@@ -21,9 +21,10 @@ export async function findAllCodes({ db, clock }, { kind = null }) {
 
 /** Loads the codes that users see: the valid ones, then the most recently confirmed others. */
 export async function findListedCodes(context, { kind }) {
-  const retentionStart = getRetentionStart(toKoreanDay(context.clock.now()));
+  const today = toKoreanDay(context.clock.now());
+  const retentionStart = getRetentionStart(today);
   const codes = (await findAllCodes(context, { kind })).filter(
-    (code) => !code.isHidden && code.lastCheckedAt >= retentionStart,
+    (code) => !code.isHidden && hasStarted(code, today) && code.lastCheckedAt >= retentionStart,
   );
   const [validCodes, invalidCodes] = partition(codes, (code) => code.valid);
   return [

@@ -11,6 +11,7 @@ export function defineCodeModels(sequelize) {
     siteUrl: defineRequired(TEXT),
     code: defineRequired(TEXT),
     benefit: defineRequired(TEXT),
+    startsAt: DATEONLY,
     expiresAt: DATEONLY,
     lastCheckedAt: defineRequired(DATEONLY),
     valid: defineRequired(BOOLEAN, true),

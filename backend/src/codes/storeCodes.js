@@ -12,7 +12,7 @@ export function lockCodes(context, transaction) {
 }
 
 /**
- * Stores the `offers` (`{ code, benefit, expiresAt, isEnded }`) that `source`
+ * Stores the `offers` (`{ code, benefit, startsAt, expiresAt, isEnded }`) that `source`
  * (`{ sourceType, sourceUrl, dealId }`) publishes today for `site`.
  */
 export async function storeOffers(context, { site, source, offers }, transaction) {

@@ -15,6 +15,10 @@ export function isCodeValid(code, today) {
   return code.valid && !isExpired && !isUnconfirmed(code, today);
 }
 
+export function hasStarted({ startsAt }, today) {
+  return startsAt === null || startsAt <= today;
+}
+
 /** A post stays online long after its code has ended, so an undated code has an age limit. */
 export function isPostCurrent({ dealStatus, postedAt, expiresAt }, today) {
   const isRecent = countDaysBetween(toKoreanDay(postedAt), today) < MAX_UNDATED_POST_AGE_DAYS;

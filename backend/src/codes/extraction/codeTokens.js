@@ -1,4 +1,4 @@
-import { escapeRegExp, uniq } from 'es-toolkit';
+import { escapeRegExp, takeWhile, uniq } from 'es-toolkit';
 
 const TOKEN = String.raw`[a-z\d][a-z\d_-]{2,22}[a-z\d](?![\w%-]|[.:/]+[a-z])`;
 const QUALIFIER =
@@ -11,6 +11,9 @@ const STATEMENT_PATTERN = new RegExp(
     String.raw`(?<separator>\s*(?:[:=→]|- )?\s*[${OPENING_MARKS}]?)(?<token>${TOKEN})[)\]】」>"'”’]?`,
   'gi',
 );
+
+// The further items of a list: ", SAVE20, SAVE30".
+const LIST_ITEM_PATTERN = new RegExp(`, ?(?<token>${TOKEN})`, 'giy');
 
 // Referral codes pay their poster. The others are not discounts.
 const OTHER_CODE_KIND_PATTERN =
@@ -43,9 +46,21 @@ function isPlainStatement({ 0: statement, groups, index, input }) {
 
 const findStatements = (text) => [...text.matchAll(STATEMENT_PATTERN)].filter(isPlainStatement);
 
+function isListedCode({ 0: item, groups, index, input }) {
+  const followingText = input.slice(index + item.length);
+  const startsName =
+    NEXT_WORD_PATTERN.test(followingText) && !PREDICATE_PATTERN.test(followingText);
+  return isPlausibleCode(groups.token) && !startsName;
+}
+
+function listStatementCodes({ 0: statement, groups, index, input }) {
+  const items = [...input.slice(index + statement.length).matchAll(LIST_ITEM_PATTERN)];
+  return [groups.token, ...takeWhile(items, isListedCode).map((item) => item.groups.token)];
+}
+
 /** Returns the tokens that `text` plainly labels as discount codes. */
 export function findStatedCodes(text) {
-  return uniq(findStatements(text).map(({ groups }) => groups.token));
+  return uniq(findStatements(text).flatMap(listStatementCodes));
 }
 
 /** Returns what `text` says before it states a code, or else what it says after that. */

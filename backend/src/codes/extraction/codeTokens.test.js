@@ -13,6 +13,8 @@ describe('findStatedCodes', () => {
     ['할인코드:\nsave10', ['save10']],
     ['Use code "GOLD60" at checkout', ['GOLD60']],
     ['판매자 코드 STORE5 + 할인코드 KR08', ['STORE5', 'KR08']],
+    ['할인코드 KRWS04, KRWS09,KRWS15 입력', ['KRWS04', 'KRWS09', 'KRWS15']],
+    ['할인코드 KRWS04, B850M 메인보드도 됩니다', ['KRWS04']],
   ];
   for (const [text, expected] of statements) {
     it(`finds ${expected} in ${JSON.stringify(text)}`, () => {

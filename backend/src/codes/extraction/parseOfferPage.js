@@ -3,7 +3,7 @@ import { getMultilineText, getText, splitSelection } from '../../boards/fields/t
 import { loadHtml } from '../../core/http/loadHtml.js';
 import { formatBenefit, statesBenefit } from './benefits.js';
 import { containsCode, findStatedCodes, getTextBesideCode, isPlausibleCode } from './codeTokens.js';
-import { parseExpiry } from './parseExpiry.js';
+import { parseExpiry, parseFutureStart } from './offerPeriod.js';
 
 const MIN_PAGE_TEXT_LENGTH = 100;
 const MAX_CARD_TEXT_LENGTH = 1500;
@@ -65,6 +65,7 @@ function parseOffer({ code, element }, today) {
   return {
     code,
     benefit: formatBenefit(benefitLine.includes(heading) ? benefit : `${heading} ${benefit}`),
+    startsAt: parseFutureStart(text, today),
     expiresAt: parseExpiry(text, today),
     isEnded: ENDED_PATTERN.test(text),
   };
@@ -81,7 +82,7 @@ function listAttributeValues(content) {
  * code can be confirmed. Returns null for a page that scripts would have to fill in.
  *
  * @returns {{ searchText: string, offers: { code: string, benefit: string,
- *   expiresAt: string | null, isEnded: boolean }[] } | null}
+ *   startsAt: string | null, expiresAt: string | null, isEnded: boolean }[] } | null}
  */
 export function parseOfferPage(page, today) {
   const content = loadContent(page);

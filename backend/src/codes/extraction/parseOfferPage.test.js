@@ -14,7 +14,13 @@ describe('parseOfferPage', () => {
       <li class="promotion-card"><h3>간식 10% 할인</h3><p class="no-promo-code">AUTO</p></li>
     </ul>`);
     assert.deepEqual(offers, [
-      { code: 'VITA20', benefit: '비타민 20% 할인', expiresAt: '2027-01-14', isEnded: false },
+      {
+        code: 'VITA20',
+        benefit: '비타민 20% 할인',
+        startsAt: null,
+        expiresAt: '2027-01-14',
+        isEnded: false,
+      },
     ]);
   });
 
@@ -23,8 +29,14 @@ describe('parseOfferPage', () => {
       <div><h3>일본 호텔</h3><p>8% 할인</p><p>코드: <b>JAPAN8</b></p><p>~1/20</p></div>
       <div><h3>제주 5% 할인</h3><button data-clipboard-text="JEJU5">Copy</button></div>`);
     assert.deepEqual(offers, [
-      { code: 'JEJU5', benefit: '제주 5% 할인', expiresAt: null, isEnded: false },
-      { code: 'JAPAN8', benefit: '일본 호텔 8% 할인', expiresAt: '2027-01-20', isEnded: false },
+      { code: 'JEJU5', benefit: '제주 5% 할인', startsAt: null, expiresAt: null, isEnded: false },
+      {
+        code: 'JAPAN8',
+        benefit: '일본 호텔 8% 할인',
+        startsAt: null,
+        expiresAt: '2027-01-20',
+        isEnded: false,
+      },
     ]);
   });
 

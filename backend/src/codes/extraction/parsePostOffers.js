@@ -3,7 +3,7 @@ import { uniqBy } from 'es-toolkit';
 import { findSiteByName, findSiteByUrl } from '../sites.js';
 import { describeDiscount, formatBenefit, statesBenefit, statesDiscountTier } from './benefits.js';
 import { containsCode, findCodeTokens, findStatedCodes, getTextBesideCode } from './codeTokens.js';
-import { parseExpiry } from './parseExpiry.js';
+import { parseExpiry, parseFutureStart } from './offerPeriod.js';
 
 const MAX_BODY_LENGTH = 20_000;
 const MAX_CODES_PER_POST = 20;
@@ -45,13 +45,15 @@ function describeBenefit(deal, { discount, isOnlyCode }) {
 /**
  * Finds the codes that a post plainly states in its title, its body or the board's code field.
  *
- * @returns {{ code: string, benefit: string, expiresAt: string | null, isEnded: boolean }[]}
+ * @returns {{ code: string, benefit: string, startsAt: string | null, expiresAt: string | null,
+ *   isEnded: boolean }[]}
  */
 export function parsePostOffers(deal, { bodyText = '', discountCode = '' } = {}) {
   const postedDay = toKoreanDay(deal.postedAt);
   const lines = bodyText.slice(0, MAX_BODY_LENGTH).split('\n');
   const periodText = lines.filter((line) => PERIOD_PATTERN.test(line)).join('\n');
-  const postExpiry = parseExpiry(deal.title, postedDay) ?? parseExpiry(periodText, postedDay);
+  const findDay = (parseDay, line) =>
+    parseDay(line, postedDay) ?? parseDay(deal.title, postedDay) ?? parseDay(periodText, postedDay);
 
   const codes = uniqBy(
     [
@@ -67,7 +69,8 @@ export function parsePostOffers(deal, { bodyText = '', discountCode = '' } = {})
     return {
       code,
       benefit: describeBenefit(deal, { discount, isOnlyCode: codes.length === 1 }),
-      expiresAt: parseExpiry(line, postedDay) ?? postExpiry,
+      startsAt: findDay(parseFutureStart, line),
+      expiresAt: findDay(parseExpiry, line),
       isEnded: ENDED_MARK_PATTERN.test(line),
     };
   });

@@ -7,29 +7,59 @@ const buildDeal = (title, fields) => ({ title, postedAt: '2027-01-08T03:00:00Z',
 describe('parsePostOffers', () => {
   it('takes the code, benefit and expiry from a title', () => {
     assert.deepEqual(parsePostOffers(buildDeal('[아고다] 일본 호텔 8% 할인코드 JAPAN8 (~1/31)')), [
-      { code: 'JAPAN8', benefit: '일본 호텔 8% 할인', expiresAt: '2027-01-31', isEnded: false },
+      {
+        code: 'JAPAN8',
+        benefit: '일본 호텔 8% 할인',
+        startsAt: null,
+        expiresAt: '2027-01-31',
+        isEnded: false,
+      },
     ]);
   });
 
   it("takes a code from the body without quoting the writer's words", () => {
     const bodyText = '제가 써 보니 잘 되네요 코드: META20\n기간은 1월 14일까지래요';
     assert.deepEqual(parsePostOffers(buildDeal('[아이허브] 전제품 20% 할인코드'), { bodyText }), [
-      { code: 'META20', benefit: '전제품 20% 할인', expiresAt: '2027-01-14', isEnded: false },
+      {
+        code: 'META20',
+        benefit: '전제품 20% 할인',
+        startsAt: null,
+        expiresAt: '2027-01-14',
+        isEnded: false,
+      },
     ]);
   });
 
   it("gives each row of a sale's table its own benefit", () => {
     const bodyText = '$29 이상 구매 시 $4 할인 : KRWS04\n- KRWS09 : $69 이상 $9 할인 (~1/12)';
     assert.deepEqual(parsePostOffers(buildDeal('[알리] 겨울 세일 코드 (1/8~14)'), { bodyText }), [
-      { code: 'KRWS04', benefit: '$29 이상 $4 할인', expiresAt: '2027-01-14', isEnded: false },
-      { code: 'KRWS09', benefit: '$69 이상 $9 할인', expiresAt: '2027-01-12', isEnded: false },
+      {
+        code: 'KRWS04',
+        benefit: '$29 이상 $4 할인',
+        startsAt: null,
+        expiresAt: '2027-01-14',
+        isEnded: false,
+      },
+      {
+        code: 'KRWS09',
+        benefit: '$69 이상 $9 할인',
+        startsAt: null,
+        expiresAt: '2027-01-12',
+        isEnded: false,
+      },
     ]);
   });
 
   it("names the product for a code in the board's code field", () => {
     const deal = buildDeal('[알리] 10인치 태블릿', { isSingleProduct: true, price: 154_000 });
     assert.deepEqual(parsePostOffers(deal, { discountCode: 'ZQTW9ADC + 토스 + 코인할인' }), [
-      { code: 'ZQTW9ADC', benefit: '10인치 태블릿 구매 시 할인', expiresAt: null, isEnded: false },
+      {
+        code: 'ZQTW9ADC',
+        benefit: '10인치 태블릿 구매 시 할인',
+        startsAt: null,
+        expiresAt: null,
+        isEnded: false,
+      },
     ]);
   });
 

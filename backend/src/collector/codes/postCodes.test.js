@@ -67,6 +67,15 @@ describe('discovery in community posts', () => {
     assert.deepEqual(await listCodeTexts(), []);
   });
 
+  it('lists a code that was announced early from its first Korean day', async () => {
+    await collectPost({ title: '[알리] 겨울 세일 (1/10~1/14)' });
+
+    context.clock.set('2027-01-09T23:59:00+09:00');
+    assert.deepEqual(await listCodeTexts(), []);
+    context.clock.advance({ minutes: 1 });
+    assert.deepEqual(await listCodeTexts(), ['KRWS04']);
+  });
+
   it('lists a code that two communities post once', async () => {
     await collectPost();
     await collectPost({ board: 'ppomppu' });

@@ -9,12 +9,14 @@ import { ConflictError, NotFoundError } from '../../core/errors.js';
 const MAX_NAME_LENGTH = 40;
 
 const nameSchema = z.string().trim().normalize('NFC').min(1).max(MAX_NAME_LENGTH);
+const daySchema = z.iso.date().startsWith('20').nullish();
 
 const termsShape = {
   kind: z.enum(CODE_KINDS),
   siteUrl: z.httpUrl(),
   benefit: z.string().trim().min(1).max(MAX_BENEFIT_LENGTH),
-  expiresAt: z.iso.date().startsWith('20').nullish(),
+  startsAt: daySchema,
+  expiresAt: daySchema,
   sourceUrl: z.httpUrl().nullish(),
 };
 

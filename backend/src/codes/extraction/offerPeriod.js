@@ -3,6 +3,8 @@ import { isExists } from 'date-fns';
 
 // A date without a year is taken to be at most this far in the past.
 const MAX_PAST_DAYS = 90;
+// A start that seems further ahead is last year's, as in "10/1~1/31" written in January.
+const MAX_ADVANCE_DAYS = 60;
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const ENGLISH_DATE_PATTERN = new RegExp(
@@ -32,6 +34,16 @@ const END_DATE_PATTERNS = [
   String.raw`(?:만료일?|종료일?|마감일?|기한|expires|ends|until|through)(?: on)? ?:? ?${DATE}`,
 ].map((source) => new RegExp(source, 'i'));
 
+// The upper bound of a quantity ("1.4~1.6kg"), or what starts when it is not the offer.
+const OTHER_START_SUFFIX = String.raw`[\d.,]+ ?[a-z%만천원배박]|순차|배송|출고|발송|출발|숙박|투숙|탑승`;
+
+const START_DATE_PATTERNS = [
+  // 1/18~22, 1월 18일(월) 17시부터
+  String.raw`${DATE}${DATE_SUFFIX} ?(?:~|부터|[-–](?= \d))(?! ?(?:${OTHER_START_SUFFIX}))`,
+  // 시작일: 2027년 1월 18일
+  String.raw`(?:시작일|starts)(?: on)? ?:? ?${DATE}`,
+].map((source) => new RegExp(source, 'i'));
+
 function rewriteEnglishDate(match, monthName, day, year) {
   const month = MONTH_NAMES.indexOf(monthName.toLowerCase()) + 1;
   return year ? `${year}/${month}/${day}` : `${month}/${day}`;
@@ -48,15 +60,26 @@ function resolveDay({ year, month, day }, referenceDay) {
     .find((candidate) => year || candidate >= addKoreanDays(referenceDay, -MAX_PAST_DAYS));
 }
 
-/** Returns the last day of an offer that `text` described on `referenceDay`, or null. */
-export function parseExpiry(text, referenceDay) {
+function findDay(text, patterns, referenceDay) {
   const offerText = text
     .replace(/[～∼〜]/g, '~')
     .replace(OTHER_PERIOD_PATTERN, '')
     .replace(ENGLISH_DATE_PATTERN, rewriteEnglishDate);
 
-  const days = END_DATE_PATTERNS.map((pattern) => offerText.match(pattern)).map(
-    (match) => match && resolveDay(match.groups, referenceDay),
-  );
+  const days = patterns
+    .map((pattern) => offerText.match(pattern))
+    .map((match) => match && resolveDay(match.groups, referenceDay));
   return days.find(Boolean) ?? null;
+}
+
+/** Returns the last day of an offer that `text` described on `referenceDay`, or null. */
+export function parseExpiry(text, referenceDay) {
+  return findDay(text, END_DATE_PATTERNS, referenceDay);
+}
+
+/** Returns the first day of an offer that had not begun on `referenceDay`, or null. */
+export function parseFutureStart(text, referenceDay) {
+  const day = findDay(text, START_DATE_PATTERNS, referenceDay);
+  const latestDay = addKoreanDays(referenceDay, MAX_ADVANCE_DAYS);
+  return day !== null && day > referenceDay && day <= latestDay ? day : null;
 }

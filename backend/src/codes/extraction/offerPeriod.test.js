@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { parseExpiry } from './parseExpiry.js';
+import { parseExpiry, parseFutureStart } from './offerPeriod.js';
 
 describe('parseExpiry', () => {
   const cases = [
@@ -34,4 +34,25 @@ describe('parseExpiry', () => {
   it('places a January date that was written in December in the next year', () => {
     assert.equal(parseExpiry('~1/5', '2026-12-28'), '2027-01-05');
   });
+});
+
+describe('parseFutureStart', () => {
+  const cases = [
+    ['(1/18~22)', '2027-01-18'],
+    ['1월 18일(월) 17시부터', '2027-01-18'],
+    ['2027.02.01 - 2027.03.31', '2027-02-01'],
+    ['Starts January 18', '2027-01-18'],
+    ['1/8~2/3', null],
+    ['10/1~1/31', null],
+    ['(~1/31)', null],
+    ['~1/31 - 20% 할인', null],
+    ['숙박 기간: 2/1~6/30, 예약 기간: ~1/20', null],
+    ['고등어 1.9~2.1kg', null],
+    ['1월 20일부터 순차 배송', null],
+  ];
+  for (const [text, expected] of cases) {
+    it(`parses "${text}" as ${expected}`, () => {
+      assert.equal(parseFutureStart(text, '2027-01-08'), expected);
+    });
+  }
 });
