@@ -9,6 +9,8 @@ export const up = ({ context: sequelize }) =>
       reason      text NOT NULL CHECK (reason IN
         ('ended', 'wrong_price', 'wrong_match', 'abuse', 'spam', 'other')),
       note        text,
+      -- The comment's text when it was reported, kept while the report is open.
+      reported_body text,
       status      text NOT NULL CHECK (status IN ('open', 'resolved', 'dismissed')),
       created_at  timestamptz NOT NULL,
       closed_at   timestamptz

@@ -1,5 +1,6 @@
 import { eraseUserComments } from '../comments/writeComments.js';
-import { lockUser } from './users.js';
+import { eraseReportedBodies } from '../moderation/reports.js';
+import { withUserLock } from './users.js';
 
 const DELETED_NICKNAME = '탈퇴한 사용자';
 
@@ -7,9 +8,9 @@ const DELETED_NICKNAME = '탈퇴한 사용자';
 export function deleteAccount(context, userId) {
   const { db, clock } = context;
 
-  return db.runTransaction(async (transaction) => {
-    const user = await lockUser(context, userId, transaction);
+  return withUserLock(context, userId, async (transaction, user) => {
     await eraseUserComments(context, userId, transaction);
+    await eraseReportedBodies(context, userId, transaction);
     await db.OneTimeCode.destroy({ where: { email: user.email }, transaction });
 
     // Deleting the row, instead of blanking it, cascades to every table that references users.

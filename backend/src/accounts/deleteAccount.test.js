@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
+import { keywordSchema } from '@salgak/common/alerts';
 import {
   AIRPODS_TITLE,
   createSubscriber,
@@ -12,6 +13,10 @@ import { createDeal } from '../../test/deals.js';
 import { setUpInbox } from '../../test/mail.js';
 import { createObservedProduct } from '../../test/prices.js';
 import { setUpTestContext } from '../../test/testContext.js';
+import { describeDeal, describeKeywordMatch } from '../alerts/alertContent.js';
+import { createKeyword } from '../alerts/keywords/keywords.js';
+import { findMatchingKeywords } from '../alerts/keywords/matchKeywords.js';
+import { logAlerts } from '../alerts/logAlerts.js';
 
 const context = await setUpTestContext();
 const { requestCode } = await setUpInbox(context);
@@ -53,6 +58,9 @@ describe('DELETE /me', () => {
     await api.put(`/blocks/${otherUser.id}`).set(headers).expect(204);
     await api.put(`/blocks/${user.id}`).set(otherUser.headers).expect(204);
     await api.post(`/deals/${deal.id}/reports`).set(headers).send({ reason: 'ended' }).expect(204);
+    const { id: commentId } = await db.Comment.findOne();
+    const reportPath = `/comments/${commentId}/reports`;
+    await api.post(reportPath).set(otherUser.headers).send({ reason: 'spam' }).expect(204);
     await requestCode(user.email);
   }
 
@@ -83,6 +91,21 @@ describe('DELETE /me', () => {
 
     const tokens = pushes.map((push) => push.token);
     assert.deepEqual(tokens, [otherUser.token]);
+  });
+
+  it('logs no alert for a keyword that was matched just before', async () => {
+    const matches = (await findMatchingKeywords(context, deal)).map(describeKeywordMatch);
+    await deleteAccount();
+    await db.runTransaction((transaction) =>
+      logAlerts(context, { content: describeDeal(deal), matches }, transaction),
+    );
+    assert.deepEqual(await findTablesContaining(user.id), ['users']);
+  });
+
+  it('rejects a write that was authenticated just before', async () => {
+    await deleteAccount();
+    const fields = keywordSchema.parse({ text: '기저귀' });
+    await assert.rejects(createKeyword(context, user.id, fields), { status: 401 });
   });
 
   it('stops both tokens at once', async () => {

@@ -2,7 +2,7 @@ import argon2 from 'argon2';
 import { Op } from 'sequelize';
 import { InvalidCredentialsError } from './errors.js';
 import { startSession } from './sessions.js';
-import { lockUser } from './users.js';
+import { withUserLock } from './users.js';
 
 // OWASP's recommended Argon2id parameters. `memoryCost` is in KiB.
 const ARGON2_OPTIONS = { type: argon2.argon2id, memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -25,8 +25,7 @@ export async function signInWithPassword(context, { email, password }) {
   const isCorrect = await verifyPassword(candidate?.passwordHash, password);
   if (!isCorrect) throw new InvalidCredentialsError();
 
-  return db.runTransaction(async (transaction) => {
-    const user = await lockUser(context, candidate.id, transaction);
+  return withUserLock(context, candidate.id, async (transaction, user) => {
     // A password change during the slow verification must also lock this request out.
     if (user.passwordHash !== candidate.passwordHash) throw new InvalidCredentialsError();
     return { user, tokens: await startSession(context, user, transaction) };
@@ -38,8 +37,7 @@ export async function setPassword(context, { userId, password, keptSessionId = n
   const { db } = context;
   const passwordHash = await hashPassword(password);
 
-  return db.runTransaction(async (transaction) => {
-    const user = await lockUser(context, userId, transaction);
+  return withUserLock(context, userId, async (transaction, user) => {
     await db.Session.destroy({ where: { userId, id: { [Op.ne]: keptSessionId } }, transaction });
     return user.update({ passwordHash }, { transaction });
   });

@@ -11,22 +11,23 @@ export async function findOrCreateUser({ db, clock }, email) {
 }
 
 /**
- * Locks and returns the user's row. This serializes the user's writes, so that count limits hold
- * under simultaneous requests and nothing is added to an account that was just deleted.
+ * Runs `callback(transaction, user)` while holding the lock on the user's row, so that count limits
+ * hold under simultaneous requests and nothing is added to an account that was just deleted.
  */
-export async function lockUser({ db }, userId, transaction) {
-  const user = await db.User.findOne({
-    where: { id: userId, deletedAt: null },
-    lock: transaction.LOCK.NO_KEY_UPDATE,
-    transaction,
+export function withUserLock({ db }, userId, callback) {
+  return db.runTransaction(async (transaction) => {
+    const user = await db.User.findOne({
+      where: { id: userId, deletedAt: null },
+      lock: transaction.LOCK.NO_KEY_UPDATE,
+      transaction,
+    });
+    if (!user) throw new AuthenticationError();
+    return callback(transaction, user);
   });
-  if (!user) throw new AuthenticationError();
-  return user;
 }
 
 export function updateProfile(context, userId, profile) {
-  return context.db.runTransaction(async (transaction) => {
-    const user = await lockUser(context, userId, transaction);
-    return user.update(profile, { transaction });
-  });
+  return withUserLock(context, userId, (transaction, user) =>
+    user.update(profile, { transaction }),
+  );
 }

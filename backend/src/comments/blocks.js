@@ -1,13 +1,12 @@
 import { MAX_BLOCKED_USERS } from '@salgak/common/comments';
-import { lockUser } from '../accounts/users.js';
+import { withUserLock } from '../accounts/users.js';
 import { ConflictError, NotFoundError, ValidationError } from '../core/errors.js';
 
 export async function blockUser(context, { userId, blockedUserId }) {
   const { db, clock } = context;
   if (blockedUserId === userId) throw new ValidationError('내 댓글은 숨길 수 없어요.');
 
-  await db.runTransaction(async (transaction) => {
-    await lockUser(context, userId, transaction);
+  await withUserLock(context, userId, async (transaction) => {
     const blockedUser = await db.User.findByPk(blockedUserId, { transaction });
     if (!blockedUser || blockedUser.deletedAt) throw new NotFoundError('사용자를 찾을 수 없어요.');
 

@@ -1,6 +1,6 @@
 import { COMMENT_INTERVAL_SECONDS } from '@salgak/common/comments';
 import { differenceInSeconds } from 'date-fns';
-import { lockUser } from '../accounts/users.js';
+import { withUserLock } from '../accounts/users.js';
 import { ConflictError, ForbiddenError, NotFoundError, RateLimitError } from '../core/errors.js';
 import { getVisibleDeal } from '../deals/getVisibleDeal.js';
 
@@ -22,8 +22,7 @@ export async function postComment(context, { dealId, userId, body }) {
   const { db, clock } = context;
   const deal = await getVisibleDeal(context, dealId);
 
-  return db.runTransaction(async (transaction) => {
-    await lockUser(context, userId, transaction);
+  return withUserLock(context, userId, async (transaction) => {
     await assertIntervalElapsed(context, userId, transaction);
     const fields = { dealId: deal.id, userId, body, createdAt: clock.now() };
     return db.Comment.create(fields, { transaction });

@@ -13,6 +13,7 @@ export function defineModerationModels(sequelize) {
     commentId: UUID,
     reason: defineRequired(TEXT),
     note: TEXT,
+    reportedBody: TEXT,
     status: defineRequired(TEXT, 'open'),
     createdAt: defineRequired(DATE),
     closedAt: DATE,

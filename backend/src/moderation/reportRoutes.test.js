@@ -82,10 +82,21 @@ describe('POST /comments/:id/reports', () => {
     assert.deepEqual(report.comment, {
       id: comment.id,
       body: '광고입니다',
+      reportedBody: '광고입니다',
       status: 'visible',
       authorId: author.id,
       editedAt: null,
     });
+  });
+
+  it('keeps the reported text when its author edits the comment', async () => {
+    const author = await createUser(context);
+    const comment = await createComment(context, { deal, user: author, body: '광고입니다' });
+    await reportComment(comment);
+    await api.patch(`/comments/${comment.id}`).set(author.headers).send({ body: '싸네요' });
+
+    const [report] = await listReports();
+    assert.deepEqual([report.comment.reportedBody, report.comment.body], ['광고입니다', '싸네요']);
   });
 
   it('rejects a reason that is for deals', async () => {

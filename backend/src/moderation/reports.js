@@ -1,29 +1,45 @@
+import { withUserLock } from '../accounts/users.js';
+import { lockComment } from '../comments/writeComments.js';
 import { NotFoundError, ValidationError } from '../core/errors.js';
 import { buildSequencePage } from '../core/sequencePages.js';
 import { getVisibleDeal } from '../deals/getVisibleDeal.js';
 
-async function insertReport({ db, clock }, report) {
-  await db.Report.bulkCreate([{ ...report, createdAt: clock.now() }], { ignoreDuplicates: true });
+async function insertReport({ db, clock }, report, transaction) {
+  const rows = [{ ...report, createdAt: clock.now() }];
+  await db.Report.bulkCreate(rows, { ignoreDuplicates: true, transaction });
 }
 
 /** Queues `report` (`{ reporterId, reason, note }`), unless the same one is still open. */
-export async function reportDeal(context, dealId, report) {
-  const deal = await getVisibleDeal(context, dealId);
-  await insertReport(context, { ...report, dealId: deal.id });
+export function reportDeal(context, dealId, report) {
+  return withUserLock(context, report.reporterId, async (transaction) => {
+    const deal = await getVisibleDeal(context, dealId, transaction);
+    await insertReport(context, { ...report, dealId: deal.id }, transaction);
+  });
 }
 
-export async function reportComment(context, commentId, report) {
-  const comment = await context.db.Comment.findByPk(commentId);
-  if (comment?.status !== 'visible') throw new NotFoundError('이미 삭제되거나 가려진 댓글이에요.');
-  if (comment.userId === report.reporterId)
-    throw new ValidationError('내 댓글은 신고할 수 없어요.');
-  await insertReport(context, { ...report, commentId, dealId: comment.dealId });
+/** Copies the comment's text, so that its author cannot evade the report by an edit. */
+export function reportComment(context, commentId, report) {
+  return withUserLock(context, report.reporterId, async (transaction) => {
+    const { userId, dealId, body, status } = await lockComment(context, commentId, transaction);
+    if (status !== 'visible') throw new NotFoundError('이미 삭제되거나 가려진 댓글이에요.');
+    if (userId === report.reporterId) throw new ValidationError('내 댓글은 신고할 수 없어요.');
+    await insertReport(context, { ...report, commentId, dealId, reportedBody: body }, transaction);
+  });
+}
+
+export function eraseReportedBodies({ db }, authorId, transaction) {
+  return db.execute(
+    `UPDATE reports SET reported_body = NULL FROM comments
+     WHERE comments.id = comment_id AND comments.user_id = $authorId`,
+    { authorId },
+    transaction,
+  );
 }
 
 /** Closes the open reports whose fields equal `filter`, and returns how many there were. */
 export async function closeReports({ db, clock }, { status = 'resolved', ...filter }, transaction) {
   const [closedCount] = await db.Report.update(
-    { status, closedAt: clock.now() },
+    { status, closedAt: clock.now(), reportedBody: null },
     { where: { ...filter, status: 'open' }, transaction },
   );
   return closedCount;

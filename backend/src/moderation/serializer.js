@@ -20,6 +20,7 @@ export function serializeReport(row) {
     comment: row.commentId && {
       id: row.commentId,
       body: row.body,
+      reportedBody: row.reportedBody,
       status: row.commentStatus,
       authorId: row.authorId,
       editedAt: row.editedAt,
@@ -40,5 +41,5 @@ export function serializeAction(row) {
 }
 
 export function serializeAdminCode(code) {
-  return { ...serializeCode(code), isHidden: code.isHidden };
+  return { ...serializeCode(code), startsAt: code.startsAt, isHidden: code.isHidden };
 }

@@ -1,5 +1,5 @@
 import { MAX_WISHES } from '@salgak/common/wishes';
-import { lockUser } from '../accounts/users.js';
+import { withUserLock } from '../accounts/users.js';
 import { ConflictError, NotFoundError } from '../core/errors.js';
 import { getVisibleDeal } from '../deals/getVisibleDeal.js';
 import { findProduct } from '../products/queries.js';
@@ -22,8 +22,7 @@ async function getCurrentPrice(context, { dealId, productId }, transaction) {
 export async function saveWish(context, userId, requestedTarget) {
   const { db, clock } = context;
 
-  await db.runTransaction(async (transaction) => {
-    await lockUser(context, userId, transaction);
+  await withUserLock(context, userId, async (transaction) => {
     const target = await resolveTarget(context, requestedTarget, transaction);
     if (await db.Wish.findOne({ where: { userId, ...target }, transaction })) return;
 

@@ -6,10 +6,10 @@ import {
   toKoreanDay,
 } from '@salgak/common/koreanTime';
 import { without } from 'es-toolkit';
+import { withUserLock } from '../../accounts/users.js';
 import { ConflictError, NotFoundError } from '../../core/errors.js';
 import { parseInput } from '../../core/validation.js';
 import { deriveKeywordFields } from './keywordTerms.js';
-import { withUserLock } from '../lockUsers.js';
 
 const NOT_FOUND_MESSAGE = '키워드를 찾을 수 없어요.';
 

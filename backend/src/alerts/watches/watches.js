@@ -1,7 +1,7 @@
 import { MAX_WATCH_COUNT } from '@salgak/common/alerts';
 import { keyBy } from 'es-toolkit';
+import { withUserLock } from '../../accounts/users.js';
 import { ConflictError, NotFoundError } from '../../core/errors.js';
-import { withUserLock } from '../lockUsers.js';
 
 /** Lists the user's watches, newest first, each as `{ watch, product }`. */
 export async function listWatches({ db }, userId) {
