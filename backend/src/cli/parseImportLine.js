@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isTruncated } from '../boards/fields/titles.js';
 import { BOARD_NAMES, buildPostUrl } from '../boards/index.js';
 import { cleanText } from '../core/text.js';
 import { MAX_TEXT_LENGTH } from '../deals/applyPost.js';
@@ -74,5 +75,5 @@ export function parseImportLine(bytes) {
   if (!result.success) return { error: result.error.issues.map(describeIssue).join('; ') };
 
   const { board, postId, title, url = buildPostUrl(board, postId) } = result.data;
-  return { post: { ...result.data, url, isTitleTruncated: title.endsWith('...') } };
+  return { post: { ...result.data, url, isTitleTruncated: isTruncated(title) } };
 }

@@ -1,4 +1,5 @@
 import { isUndefined, mapValues, omitBy, pick } from 'es-toolkit';
+import { isCompletionOf } from '../boards/fields/titles.js';
 import { cleanText } from '../core/text.js';
 
 export const MAX_TEXT_LENGTH = 300;
@@ -17,10 +18,6 @@ const VERBATIM_FIELDS = [
 
 const cleanField = (text) => text && cleanText(text.slice(0, MAX_TEXT_LENGTH));
 
-function isTruncatedCopy(title, knownTitle) {
-  return knownTitle.startsWith(title.replace(/\s*(\.{2,}|…)$/, ''));
-}
-
 /** Returns `deal` updated with what `post` says. A field that the post leaves undefined is kept. */
 export function applyPost(deal, post) {
   const changes = omitBy(
@@ -29,11 +26,12 @@ export function applyPost(deal, post) {
       ...mapValues(pick(post, TEXT_FIELDS), cleanField),
       postStatus: post.status,
       // Lists give rounded times ("3시간 전") that would move a deal on every poll.
-      postedAt: post.exactPostedAt,
+      // A time after the deal was first seen is that of a bump, or of a wrong clock.
+      postedAt: post.exactPostedAt <= deal.fetchedAt ? post.exactPostedAt : undefined,
     },
     isUndefined,
   );
-  if (post.isTitleTruncated && isTruncatedCopy(changes.title, deal.title)) {
+  if (post.isTitleTruncated && isCompletionOf(deal.title, changes.title)) {
     changes.title = deal.title;
   }
   if (changes.shopUrl !== undefined && changes.shopUrl !== deal.shopUrl) {

@@ -1,5 +1,6 @@
 import { DataTypes } from 'sequelize';
 import { defineRequired, defineUuidKey } from '../core/columns.js';
+import { defineSequence } from '../core/sequencePages.js';
 
 const { ARRAY, BOOLEAN, DATE, INTEGER, JSONB, SMALLINT, TEXT, UUID } = DataTypes;
 
@@ -18,7 +19,7 @@ export function defineDealModels(sequelize) {
 
   const Deal = sequelize.define('Deal', {
     id: defineUuidKey(),
-    sequence: { ...defineRequired(INTEGER), autoIncrement: true },
+    sequence: defineSequence(),
     sourceId: defineRequired(SMALLINT),
     sourcePostId: defineRequired(TEXT),
     postedAt: defineRequired(DATE),

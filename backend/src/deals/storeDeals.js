@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { min } from 'date-fns';
 import { groupBy, isEqual, keyBy, partition, pick, sortBy } from 'es-toolkit';
 import { updateRows, upsertRows } from '../core/bulkWrites.js';
 import { applyPost } from './applyPost.js';
@@ -36,9 +37,14 @@ async function findStoredDeals({ db }, posts, transaction) {
   return keyBy(deals, getPostKey);
 }
 
-function computeFields(previous, versions) {
-  const [{ board, postedAt }] = versions;
-  const deal = versions.reduce(applyPost, previous ?? { ...SOURCE_FIELD_DEFAULTS, postedAt });
+/** A posting time in the future would keep the deal at the top of the feed. */
+function createBlankDeal({ postedAt }, now) {
+  return { ...SOURCE_FIELD_DEFAULTS, postedAt: min([postedAt, now]), fetchedAt: now };
+}
+
+function computeFields(previous, versions, now) {
+  const [{ board }] = versions;
+  const deal = versions.reduce(applyPost, previous ?? createBlankDeal(versions[0], now));
   return { ...pick(deal, Object.keys(SOURCE_FIELD_DEFAULTS)), ...deriveDealFields(deal, board) };
 }
 
@@ -53,11 +59,12 @@ export async function storeDeals(context, { posts, isSilent }, transaction) {
   const sources = keyBy(await db.Source.findAll({ raw: true, transaction }), (row) => row.board);
   const storedDeals = await findStoredDeals(context, posts, transaction);
 
+  const now = clock.now();
   const createIdentity = ({ board, postId }) => ({
     id: randomUUID(),
     sourceId: sources[board].id,
     sourcePostId: postId,
-    fetchedAt: clock.now(),
+    fetchedAt: now,
     isSilent,
   });
 
@@ -65,7 +72,7 @@ export async function storeDeals(context, { posts, isSilent }, transaction) {
     .map(([postKey, versions]) => {
       const previous = storedDeals[postKey];
       const identity = previous ? { id: previous.id } : createIdentity(versions[0]);
-      return { previous, row: { ...identity, ...computeFields(previous, versions) } };
+      return { previous, row: { ...identity, ...computeFields(previous, versions, now) } };
     })
     .filter(({ previous, row }) => !previous || !isEqual(row, pick(previous, Object.keys(row))));
 

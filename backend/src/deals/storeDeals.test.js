@@ -46,6 +46,18 @@ describe('storeDeals', () => {
     assert.deepEqual((await storePost({ exactPostedAt })).postedAt, exactPostedAt);
   });
 
+  it('replaces a posting time in the future with the present', async () => {
+    const deal = await storePost({ postedAt: new Date('2072-01-08T03:00:00Z') });
+    assert.deepEqual(deal.postedAt, new Date('2027-01-08T03:00:00Z'));
+  });
+
+  it('ignores an exact posting time after the deal was first seen', async () => {
+    await storePost();
+    context.clock.advance({ days: 1 });
+    const deal = await storePost({ exactPostedAt: new Date('2027-01-08T12:00:00Z') });
+    assert.deepEqual(deal.postedAt, new Date('2027-01-08T03:00:00Z'));
+  });
+
   it('ends a deal whose title is marked as ended', async () => {
     assert.equal((await storePost({ title: `[품절] ${TITLE}` })).status, 'ended');
   });

@@ -1,4 +1,3 @@
-import { min } from 'date-fns';
 import { isEqual, partition, pick } from 'es-toolkit';
 import { updateRows, upsertRows } from '../../core/bulkWrites.js';
 import { lockCatalog } from '../../core/locks.js';
@@ -7,11 +6,10 @@ import { reconcileListRow } from './snapshots.js';
 import { findStoredPosts } from './storedPosts.js';
 import { computeFirstVisitTime } from './visitSchedule.js';
 
-function normalizeRow(post, now) {
-  const postedAt = min([post.postedAt, now]);
-  // A blinded row shows the moderators' notice in place of the deal.
-  if (post.isBlinded) return { ...pick(post, ['board', 'postId']), postedAt, status: 'ended' };
-  return { ...post, postedAt };
+/** A blinded row shows the moderators' notice in place of the deal. */
+function normalizeRow(post) {
+  if (!post.isBlinded) return post;
+  return { ...pick(post, ['board', 'postId', 'postedAt']), status: 'ended' };
 }
 
 async function trackPosts({ db, clock }, { source, entries }, transaction) {
@@ -44,7 +42,7 @@ export async function storeListedPosts(context, { source, posts }, transaction) 
   const entries = posts
     .filter((post) => !post.isBlinded || storedPosts.has(post.postId))
     .map((row) => {
-      const post = normalizeRow(row, context.clock.now());
+      const post = normalizeRow(row);
       const stored = storedPosts.get(post.postId);
       return { post, stored, ...reconcileListRow(post, stored) };
     });

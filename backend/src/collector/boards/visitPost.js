@@ -26,8 +26,7 @@ async function resolveShopUrl(context, shopUrl, stored) {
 
 async function fetchPost(context, { board, postId }, stored) {
   const page = await context.fetcher.fetchPage(stored.url);
-  const now = context.clock.now();
-  const details = parsePostPage(board, page, now);
+  const details = parsePostPage(board, page, context.clock.now());
   // A redirect to a missing login or notice page says nothing about the post.
   const isMissingRedirectTarget = page.status === 404 && page.url !== stored.url;
   if (!details || isMissingRedirectTarget) {
@@ -41,7 +40,6 @@ async function fetchPost(context, { board, postId }, stored) {
     board,
     postId,
     ...details,
-    exactPostedAt: details.exactPostedAt <= now ? details.exactPostedAt : undefined,
     commentSummary: commentTexts && summarizeComments(commentTexts),
     resolvedShopUrl: await resolveShopUrl(context, details.shopUrl, stored),
   };
