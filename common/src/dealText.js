@@ -5,6 +5,7 @@ import { formatNumber, formatWon } from './money.js';
 export const VERDICT_LABELS = { good: '살 각', fair: '보통', wait: '기다릴 각' };
 export const LOW_BADGE_LABELS = { new: '역대 최저', tie: '역대 최저 동률' };
 export const USED_LABEL = '중고·리퍼';
+export const UNKNOWN_PRICE_LABEL = '가격 미확인';
 
 const CURRENCY_SYMBOLS = { USD: '$', EUR: '€', GBP: '£', JPY: '¥', CNY: 'CN¥' };
 

@@ -2,19 +2,21 @@ import {
   formatDealPrice,
   formatShipping,
   LOW_BADGE_LABELS,
+  UNKNOWN_PRICE_LABEL,
   USED_LABEL,
   VERDICT_LABELS,
 } from '@salgak/common/dealText';
 import { formatWon } from '@salgak/common/money';
 import { compact } from 'es-toolkit';
+import { CONDITION_LABELS, PRICE_WARNINGS } from '../deals/priceNotes.js';
 
 // An alert is the content, which all its recipients share, plus one user's match.
 
 function buildSummary(offer) {
   return compact([
-    offer.priceExclusion === 'outlier' && '가격 확인 필요',
-    formatDealPrice(offer) ?? '가격 미확인',
-    offer.priceNote,
+    PRICE_WARNINGS[offer.priceExclusion],
+    formatDealPrice(offer) ?? UNKNOWN_PRICE_LABEL,
+    offer.priceNote ?? CONDITION_LABELS[offer.priceExclusion],
     offer.isUsed && USED_LABEL,
     formatShipping(offer),
     offer.mallName,

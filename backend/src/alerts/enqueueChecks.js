@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { keyBy, pick, uniq } from 'es-toolkit';
 import { enqueueJobs } from '../core/jobs.js';
 import { findAlertableDeals } from './alertableDeals.js';
 import { findDueWatches } from './watches/checkWatches.js';
@@ -9,13 +9,20 @@ export const WATCH_ALERTS_JOB = 'send_watch_alerts';
 // Lower numbers run first. A posted deal must not wait behind the daily mall observation.
 const DEAL_ALERTS_PRIORITY = -1;
 
+/** An edit's job carries the version that has been matched already, if there is one. */
+function buildDealPayload({ deal, previous }) {
+  if (previous?.status !== 'active') return { dealId: deal.id };
+  return { dealId: deal.id, matchedVersion: pick(previous, ['searchText', 'price']) };
+}
+
 /** Schedules alert matching for new and edited deals. Silent deals add no job. */
-export async function enqueueDealAlerts(context, dealIds, transaction) {
-  if (dealIds.length === 0) return;
-  const deals = await findAlertableDeals(context, { id: dealIds }, transaction);
+export async function enqueueDealAlerts(context, changes, transaction) {
+  if (changes.length === 0) return;
+  const changesById = keyBy(changes, ({ deal }) => deal.id);
+  const deals = await findAlertableDeals(context, { id: Object.keys(changesById) }, transaction);
   const jobs = deals.map((deal) => ({
     name: DEAL_ALERTS_JOB,
-    payload: { dealId: deal.id },
+    payload: buildDealPayload(changesById[deal.id]),
     priority: DEAL_ALERTS_PRIORITY,
   }));
   await enqueueJobs(context, jobs, transaction);

@@ -26,11 +26,11 @@ export async function findHistoryPage({ db, clock }, userId, { cursor, limit }) 
   return buildPage(rows, limit, ({ sentAt, id }) => ({ sentAt, id }));
 }
 
-/** Loads alerts with `isOnSale`, leaving out those that have since been moved to a digest. */
+/** Loads alerts with their offers' present state, except those that have moved to a digest. */
 export function findAlertsToPush({ db }, alertIds) {
   return db.select(
-    `SELECT alert.id, user_id, deal_id, alert.product_id, alert.title, summary, reason, alert.price,
-       sent_at,
+    `SELECT alert.id, user_id, deal_id, alert.product_id, alert.title, summary, reason, sent_at,
+       coalesce(deal.price, alert.price) AS price, price_exclusion, price_note,
        coalesce(deal.status = 'active', product.current_lowest <= alert.price, false) AS is_on_sale
      FROM ${ALERTS_WITH_SUBJECTS}
      WHERE alert.id = ANY($alertIds::uuid[]) AND digest_due_at IS NULL`,

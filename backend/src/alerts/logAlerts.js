@@ -1,23 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { keyBy, uniqBy } from 'es-toolkit';
 import { upsertRows } from '../core/bulkWrites.js';
+import { findProbableCrossPostIds } from '../deals/probableCrossPosts.js';
 import { lockUsers } from './lockUsers.js';
 import { getQuietEnd } from './quietHours.js';
 
 /** Finds those of `userIds` who have an alert for the deal or for any of its cross-posts. */
-async function findAlertedUserIds({ db }, { dealId, userIds }, transaction) {
+async function findAlertedUserIds(context, { dealId, userIds }, transaction) {
   if (dealId === null) return new Set();
   // A group's id can change, so alerts refer to deals and the group is resolved here.
-  const crossPosts = await db.select(
-    `SELECT id FROM deals
-     WHERE cross_post_group_id = (SELECT cross_post_group_id FROM deals WHERE id = $dealId)`,
-    { dealId },
-    transaction,
-  );
-  const rows = await db.select(
+  const crossPostIds = await findProbableCrossPostIds(context, dealId, transaction);
+  const rows = await context.db.select(
     `SELECT user_id FROM alert_logs
      WHERE deal_id = ANY($dealIds::uuid[]) AND user_id = ANY($userIds::uuid[])`,
-    { dealIds: [dealId, ...crossPosts.map((deal) => deal.id)], userIds },
+    { dealIds: [dealId, ...crossPostIds], userIds },
     transaction,
   );
   return new Set(rows.map((row) => row.userId));

@@ -28,9 +28,6 @@ export async function ingestPosts(context, { posts, isSilent = false }, transact
   );
   await propagateDealChanges(context, { productIds, isSilent }, transaction);
 
-  if (!isSilent) {
-    const dealIds = changes.filter(needsAlertCheck).map(({ deal }) => deal.id);
-    await enqueueDealAlerts(context, dealIds, transaction);
-  }
+  if (!isSilent) await enqueueDealAlerts(context, changes.filter(needsAlertCheck), transaction);
   return changes;
 }

@@ -1,8 +1,9 @@
+import { formatDealPrice } from '@salgak/common/dealText';
 import { millisecondsInDay } from 'date-fns/constants';
-import { groupBy } from 'es-toolkit';
+import { compact, groupBy } from 'es-toolkit';
 import { updateRows } from '../core/bulkWrites.js';
 
-const CROSS_POST_WINDOW_MS = millisecondsInDay;
+export const CROSS_POST_WINDOW_MS = millisecondsInDay;
 
 function canJoinGroup(deal, group) {
   const isWithinWindow = deal.postedAt - group[0].postedAt <= CROSS_POST_WINDOW_MS;
@@ -25,11 +26,11 @@ function splitIntoGroups(dealsOfOneOffer) {
  */
 export function assignCrossPostGroups(deals) {
   const candidates = deals.filter(
-    (deal) => deal.status !== 'deleted' && deal.productId && deal.mallName && deal.price !== null,
+    (deal) => deal.status !== 'deleted' && deal.productId && deal.mallName && formatDealPrice(deal),
   );
   const dealsByOffer = groupBy(
     candidates,
-    ({ productId, price, mallName }) => `${productId}/${price}/${mallName}`,
+    (deal) => `${deal.productId}/${formatDealPrice(deal)}/${deal.mallName}`,
   );
   const groups = Object.values(dealsByOffer)
     .flatMap(splitIntoGroups)
@@ -37,10 +38,19 @@ export function assignCrossPostGroups(deals) {
   return new Map(groups.flatMap((group) => group.map((deal) => [deal.id, group[0].id])));
 }
 
+/** A moderator's void also applies to a cross-post that joins the group later. */
+function listNewlyVoidedRows(deals, groupIds) {
+  const voidedDeals = deals.filter((deal) => deal.isPriceVoided);
+  const voidedGroupIds = new Set(compact(voidedDeals.map(({ id }) => groupIds.get(id))));
+  return deals
+    .filter(({ id, isPriceVoided }) => !isPriceVoided && voidedGroupIds.has(groupIds.get(id)))
+    .map(({ id }) => ({ id, isPriceVoided: true }));
+}
+
 /** Recomputes the cross-post groups of the products' deals, and of deals that just left them. */
 export async function groupCrossPosts({ db }, productIds, transaction) {
-  const columns =
-    'id, sequence, source_id, product_id, mall_name, price, status, posted_at, cross_post_group_id';
+  const columns = `id, sequence, source_id, product_id, mall_name, price, foreign_price, status,
+    posted_at, is_price_voided, cross_post_group_id`;
   const deals = await db.select(
     `WITH linked AS (SELECT ${columns} FROM deals WHERE product_id = ANY($productIds::uuid[]))
      SELECT * FROM linked
@@ -59,4 +69,5 @@ export async function groupCrossPosts({ db }, productIds, transaction) {
     .filter((deal) => getGroupId(deal) !== deal.crossPostGroupId)
     .map((deal) => ({ id: deal.id, crossPostGroupId: getGroupId(deal) }));
   await updateRows(db.Deal, changedRows, transaction);
+  await updateRows(db.Deal, listNewlyVoidedRows(deals, groupIds), transaction);
 }

@@ -32,6 +32,14 @@ describe('cross-posts', () => {
     assert.deepEqual(await listCards(), ['뽐뿌 +1']);
   });
 
+  it('fold at the same foreign price only', async () => {
+    const title = '[아마존] 애플 에어팟 프로 2세대 ($169.99/무료)';
+    await postOn('ppomppu', { title });
+    await postOn('ruliweb', { title });
+    await postOn('clien', { title: title.replace('169', '159') });
+    assert.deepEqual(await listCards(), ['클리앙 +0', '뽐뿌 +1']);
+  });
+
   it('stay apart after 24 hours', async () => {
     await postOn('ppomppu');
     context.clock.advance({ hours: 24, seconds: 1 });

@@ -9,6 +9,11 @@ function buildSearchText(title, mallName) {
   return normalizeSearchText(isMallInTitle ? title : `${mallName} ${title}`);
 }
 
+/** A title that has lost its price, as to a board's truncation, corrects nothing. */
+function isPriceCorrected(storedPrice, price) {
+  return storedPrice !== null && price !== null && price !== storedPrice;
+}
+
 /** Computes the fields of a deal that follow from what its source says. */
 export function deriveDealFields(deal, board) {
   const shopUrl = deal.resolvedShopUrl ?? deal.shopUrl;
@@ -28,6 +33,7 @@ export function deriveDealFields(deal, board) {
   return {
     ...titleFields,
     status: hasEnded ? 'ended' : deal.postStatus,
+    isPriceVoided: Boolean(deal.isPriceVoided) && !isPriceCorrected(deal.price, titleFields.price),
     mallItemKey: mallItem?.itemKey ?? null,
     searchText,
     searchGrams: extractSearchGrams(searchText),

@@ -1,10 +1,10 @@
-import { USED_LABEL } from '@salgak/common/dealText';
+import { UNKNOWN_PRICE_LABEL, USED_LABEL } from '@salgak/common/dealText';
 import { getPriceNote } from '../deals/priceNotes.js';
 import { buildDealOutboundUrl, buildOutboundUrl } from '../prices/affiliateUrls.js';
 import { getTotalPrice } from '../prices/samples.js';
 
 // A card shows these reasons in its price or as a badge. A row has only its note.
-const DEFAULT_NOTES = { no_price: '가격 미확인', foreign_currency: '외화 가격' };
+const DEFAULT_NOTES = { no_price: UNKNOWN_PRICE_LABEL, foreign_currency: '외화 가격' };
 const OVERRIDING_NOTES = { zero: '0원 표시', used: USED_LABEL, sold_out: '품절' };
 
 function serializePrice({ mallName, price, shippingFee, exclusion, deal }) {

@@ -26,8 +26,14 @@ describe('price exclusions', () => {
 
   it('applies a condition that only a cross-post states', () => {
     const fields = { price: 45_000, crossPostGroupId: 'group' };
-    const deals = [buildDeal({ ...fields, priceCondition: 'membership' })];
+    const deals = [buildDeal({ ...fields, sourceId: 2, priceCondition: 'membership' })];
     assert.equal(buildDealPricing(fields, { deals }).listing.exclusion, 'membership');
+  });
+
+  it('applies it also to a cross-post that names no mall', () => {
+    const deals = [buildDeal({ price: 45_000, sourceId: 2, priceCondition: 'card' })];
+    const { listing } = buildDealPricing({ price: 45_000, mallName: null }, { deals });
+    assert.equal(listing.exclusion, 'card');
   });
 
   it('does not apply the condition of an unrelated deal', () => {

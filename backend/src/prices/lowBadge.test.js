@@ -74,6 +74,11 @@ describe('getLowBadge', () => {
     assert.equal(getBadge(fields, { deals }), 'new');
   });
 
+  it('does not tie with its own cross-post that names no mall', () => {
+    const deals = [buildDeal({ price: 45_000, sourceId: 2, mallName: null, ago: { hours: 1 } })];
+    assert.equal(getBadge({ price: 45_000 }, { deals }), 'new');
+  });
+
   it("does not call the same morning's check of the same mall a tie", () => {
     const mallPage = buildOffer([{ price: 45_000, ago: { hours: 6 } }], { mallName: 'G마켓' });
     assert.equal(getBadge({ price: 45_000 }, { offers: [buildHistoryOffer(), mallPage] }), 'new');

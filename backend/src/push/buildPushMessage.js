@@ -1,17 +1,19 @@
-import { formatWon } from '@salgak/common/money';
+import { formatDealPrice } from '@salgak/common/dealText';
 import { differenceInSeconds, hoursToSeconds } from 'date-fns';
 import { compact, partition } from 'es-toolkit';
 import { truncate } from 'es-toolkit/compat';
 import { getNextQuietStart } from '../alerts/quietHours.js';
 import { getAlertUrl } from '../alerts/serializer.js';
+import { getPriceNote } from '../deals/priceNotes.js';
 
 const MAX_TTL_SECONDS = hoursToSeconds(6);
 const DIGEST_LINE_COUNT = 3;
 const DIGEST_NAME_LENGTH = 30;
 
-function formatDigestLine({ title, price }) {
+function formatDigestLine({ title, price, priceExclusion, priceNote }) {
   const name = truncate(title, { length: DIGEST_NAME_LENGTH, omission: '…' });
-  return price === null ? name : `${name} ${formatWon(price)}`;
+  const note = getPriceNote(priceExclusion, priceNote);
+  return compact([name, formatDealPrice({ price }), note && `(${note})`]).join(' ');
 }
 
 function describeDigest(alerts) {

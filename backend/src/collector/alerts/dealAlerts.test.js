@@ -52,6 +52,19 @@ describe('a keyword alert', () => {
     assert.equal(pushes.length, 1);
   });
 
+  it('is sent when a post that was first seen ended is on sale again', async () => {
+    await postDeal(context, { postId: '7', title: AIRPODS_TITLE, status: 'ended' });
+    await postDeal(context, { postId: '7', title: AIRPODS_TITLE, status: 'active' });
+    assert.equal(pushes.length, 1);
+  });
+
+  it('names a condition that only a cross-post states', async () => {
+    const title = AIRPODS_TITLE.replace('(', '(삼성카드 ');
+    await postDeal(context, { board: 'clien', title }, { isSilent: true });
+    await postDeal(context, { title: AIRPODS_TITLE });
+    assert.match(pushes[0].body, /^259,000원 · 카드 할인가/);
+  });
+
   it('reaches the history when push is off', async () => {
     await db.User.update({ pushEnabled: false }, { where: { id: user.id } });
     await postDeal(context, { title: AIRPODS_TITLE });
@@ -84,6 +97,37 @@ describe('after an alert', () => {
     const earliestPost = await postDeal(context, { board: 'arca', title: AIRPODS_TITLE, postedAt });
     assert.equal(earliestPost.crossPostGroupId, earliestPost.id);
     assert.equal(pushes.length, 1);
+  });
+
+  it('a cross-post in a foreign currency sends no second push', async () => {
+    const title = '[아마존] 애플 에어팟 프로 2세대 ($169.99/무료)';
+    await postDeal(context, { board: 'quasarzone', title });
+    await postDeal(context, { board: 'arca', title });
+    assert.equal(pushes.filter(({ body }) => body.startsWith('$169.99')).length, 1);
+  });
+
+  it('a cross-post that names no mall sends no second push', async () => {
+    await postDeal(context, { board: 'clien', title: '애플 에어팟 프로 2세대 259,000원' });
+    assert.equal(pushes.length, 1);
+  });
+
+  it("an edit of a cross-post's price sends no second push", async () => {
+    await postDeal(context, { postId: '8', board: 'clien', title: AIRPODS_TITLE });
+    await postDeal(context, { postId: '8', board: 'clien', title: EDITED_TITLE });
+    assert.equal(pushes.length, 1);
+  });
+
+  it('a visit to a cross-post after the first post was deleted sends no second push', async () => {
+    const crossPost = { postId: '8', board: 'clien', title: AIRPODS_TITLE };
+    await postDeal(context, crossPost);
+    await postDeal(context, { postId: '7', title: AIRPODS_TITLE, status: 'deleted' });
+    await postDeal(context, { ...crossPost, shopUrl: 'https://www.11st.co.kr/products/1234' });
+    assert.equal(pushes.length, 1);
+  });
+
+  it('the same price at another mall is a new deal', async () => {
+    await postDeal(context, { board: 'clien', title: AIRPODS_TITLE.replace('11번가', '옥션') });
+    assert.equal(pushes.length, 2);
   });
 
   it('a new post on the same source is a new deal', async () => {

@@ -132,6 +132,20 @@ describe('the digest', () => {
     ]);
   });
 
+  it('states the price that a post was corrected to overnight', async () => {
+    await postDeal(context, { postId: '7', title: '에어팟 4 (14,900원)' });
+    await postDeal(context, { postId: '7', title: '에어팟 4 (149,000원)' });
+
+    await sweepAt(QUIET_END);
+    assert.equal(pushes[0].body, '에어팟 4 149,000원');
+  });
+
+  it('names the condition of a price', async () => {
+    await postDeal(context, { title: '에어팟 4 (삼성카드 139,000원)' });
+    await sweepAt(QUIET_END);
+    assert.equal(pushes[0].body, '에어팟 4 139,000원 (삼성카드 할인가)');
+  });
+
   it("counts a mall's price that went back up as ended", async () => {
     const product = await createObservedProduct(context, [100000]);
     await saveWatch(context, { userId: user.id, product, baselinePrice: 100000 });

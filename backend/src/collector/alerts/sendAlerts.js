@@ -1,4 +1,4 @@
-import { chunk, orderBy } from 'es-toolkit';
+import { chunk, differenceBy, orderBy } from 'es-toolkit';
 import { findAlertableDeals } from '../../alerts/alertableDeals.js';
 import {
   describeDeal,
@@ -22,10 +22,21 @@ function commitAlerts(context, createAlerts) {
   });
 }
 
-/** Lists the matches in order of precedence: a user's alert names the most specific reason. */
-async function findDealMatches(context, deal) {
-  const watches = await findOutlierWatches(context, deal);
+/**
+ * The log alone cannot tell that an edit is no news: the user's alert may be that of a cross-post
+ * which has since been edited or deleted.
+ */
+async function findNewlyMatchingKeywords(context, deal, matchedVersion) {
   const keywords = await findMatchingKeywords(context, deal);
+  if (!matchedVersion) return keywords;
+  const earlierKeywords = await findMatchingKeywords(context, { ...deal, ...matchedVersion });
+  return differenceBy(keywords, earlierKeywords, (keyword) => keyword.userId);
+}
+
+/** Lists the matches in order of precedence: a user's alert names the most specific reason. */
+async function findDealMatches(context, deal, matchedVersion) {
+  const watches = await findOutlierWatches(context, deal);
+  const keywords = await findNewlyMatchingKeywords(context, deal, matchedVersion);
   return [
     ...watches.map((watch) => describeWatchMatch(watch, deal.price)),
     ...orderBy(keywords, [({ text }) => text.length], ['desc']).map(describeKeywordMatch),
@@ -36,14 +47,15 @@ export function sendWatchAlerts(context, { productId }) {
   return commitAlerts(context, (transaction) => checkWatches(context, productId, transaction));
 }
 
-export async function sendDealAlerts(context, { dealId }) {
+export async function sendDealAlerts(context, { dealId, matchedVersion }) {
   const [deal] = await findAlertableDeals(context, { id: dealId });
   if (!deal) return;
   // Without this, the order of two jobs would decide between a price alert and a keyword alert.
   if (deal.productId) await sendWatchAlerts(context, { productId: deal.productId });
 
   const content = describeDeal(deal);
-  for (const matches of chunk(await findDealMatches(context, deal), USERS_PER_TRANSACTION)) {
+  const allMatches = await findDealMatches(context, deal, matchedVersion);
+  for (const matches of chunk(allMatches, USERS_PER_TRANSACTION)) {
     await commitAlerts(context, (transaction) =>
       logAlerts(context, { content, matches }, transaction),
     );

@@ -51,6 +51,18 @@ describe('setDealPriceVoided', () => {
     assert.equal(await getLowestEver(product), 50_000);
   });
 
+  it('voids a cross-post that arrives later', async () => {
+    const { product } = await createVoidedDeal();
+    await createLinkedDeal(context, product, { ...post, board: 'clien' });
+    assert.equal(await getLowestEver(product), 50_000);
+  });
+
+  it('does not apply to the price that the post is corrected to', async () => {
+    const { product } = await createVoidedDeal();
+    await createLinkedDeal(context, product, { ...post, price: 39_000 });
+    assert.equal(await getLowestEver(product), 39_000);
+  });
+
   it('rejects an unknown deal', async () => {
     await assert.rejects(setVoided(randomUUID(), true), NotFoundError);
   });

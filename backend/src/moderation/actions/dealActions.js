@@ -6,11 +6,15 @@ import { NotFoundError } from '../../core/errors.js';
 import { lockCatalog } from '../../core/locks.js';
 import { closeReports } from '../reports.js';
 
+/** Includes the cross-posts, since the feed would otherwise show one of them as on sale. */
 async function applyEnding(context, { id: dealId, isEnded }, transaction) {
   await lockCatalog(context, transaction);
   const posts = await context.db.select(
     `UPDATE deals SET is_marked_ended = $isEnded FROM sources
-     WHERE deals.id = $dealId AND sources.id = source_id
+     WHERE sources.id = source_id AND (
+       deals.id = $dealId
+       OR cross_post_group_id = (SELECT cross_post_group_id FROM deals WHERE id = $dealId)
+     )
      RETURNING board, source_post_id AS post_id`,
     { dealId, isEnded },
     transaction,

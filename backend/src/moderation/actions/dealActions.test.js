@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, it } from 'node:test';
+import { createApiClient } from '../../../test/api.js';
 import { createDeal } from '../../../test/deals.js';
 import { createReport, setUpAdminClient } from '../../../test/moderation.js';
 import { createLinkedDeal, createObservedProduct } from '../../../test/prices.js';
@@ -34,6 +35,12 @@ describe('POST /admin/deals/:id/end', () => {
     assert.equal(await getDealStatus(), 'ended');
   });
 
+  it('ends the cross-posts of the deal too', async () => {
+    await createLinkedDeal(context, product, { price: 40_000, board: 'clien' });
+    await postAction('end');
+    assert.equal((await reloadProduct(product)).currentLowest, 50_000);
+  });
+
   it('can be undone', async () => {
     await postAction('end');
     await postAction('end', { isEnded: false });
@@ -63,6 +70,14 @@ describe('POST /admin/deals/:id/void-price', () => {
   it('removes the price from the all-time low', async () => {
     await postAction('void-price').expect(200);
     assert.equal((await reloadProduct(product)).lowestEver, 50_000);
+  });
+
+  it('marks the card of a deal that has no product', async () => {
+    deal = await createDeal(context);
+    await postAction('void-price');
+
+    const { body } = await createApiClient(context).get('/deals');
+    assert.equal(body.items[0].priceNote, '잘못된 가격');
   });
 
   it('can be undone', async () => {
