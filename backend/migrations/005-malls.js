@@ -49,4 +49,7 @@ export const up = ({ context: sequelize }) =>
 
     CREATE INDEX deals_by_mall_item ON deals (mall_item_key, posted_at)
       WHERE mall_item_key IS NOT NULL;
+    -- A hash index, because a URL can exceed the size limit of a B-tree entry.
+    CREATE INDEX deals_by_short_link ON deals USING hash (shop_url)
+      WHERE resolved_shop_url IS NOT NULL;
   `);

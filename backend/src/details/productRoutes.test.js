@@ -165,6 +165,12 @@ describe('GET /products', () => {
     assert.deepEqual(await searchProductIds(text), { matchedBy: 'link', ids: [id] });
   });
 
+  it('finds a product by a short link that a post had', async () => {
+    const shopUrl = 'https://link.gmarket.co.kr/aB3dE';
+    const { id } = await createPostedProduct({ ...post, shopUrl, resolvedShopUrl: post.shopUrl });
+    assert.deepEqual(await searchProductIds(shopUrl), { matchedBy: 'link', ids: [id] });
+  });
+
   it('finds nothing for a link to an item that is not tracked', async () => {
     await createPostedProduct(post);
     const text = '코카콜라 https://item.gmarket.co.kr/Item?goodscode=1111111';
