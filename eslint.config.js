@@ -6,6 +6,56 @@ import globals from 'globals';
 const APP_FILES = ['frontend/**/*.js', 'dev/app/**/*.js'];
 const TEST_FILES = ['**/*.test.js', '*/test/**'];
 
+/** Directories of backend/src, in the order that a post passes them. None imports a later one. */
+const LAYERS = [
+  ['core'],
+  ['boards', 'malls'],
+  ['titles'],
+  ['deals', 'codes'],
+  ['products', 'observations'],
+  ['prices', 'verdicts'],
+  ['details'],
+  ['alerts'],
+  ['push'],
+  ['collector'],
+  ['moderation'],
+  ['cli', 'processes'],
+];
+const PURE_DIRECTORIES = ['boards', 'malls', 'titles'];
+
+const DEV_IMPORTS = {
+  group: ['**/dev/**', '@salgak/dev*'],
+  message: 'Product code receives fakes as arguments and never imports them.',
+};
+const IMPURE_IMPORTS = {
+  regex: String.raw`^(node:(?!stream)|(express|pg|sequelize|undici)$)|/core/(?!(errors|text|http/(isChallengePage|loadHtml))\.js)`,
+  message: 'A parser is pure: it uses no database, network, file or clock.',
+};
+
+function restrictImports(filePattern, patterns) {
+  return {
+    files: [filePattern],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, ...patterns] }] },
+  };
+}
+
+function restrictLayerImports(directory) {
+  const layerIndex = LAYERS.findIndex((layer) => layer.includes(directory));
+  const laterDirectories = LAYERS.slice(layerIndex + 1).flat();
+
+  // The rule sees only an import's text, and what "../products" means depends on the file's depth.
+  return [1, 2, 3].map((depth) =>
+    restrictImports(`backend/src/${directory}${'/*'.repeat(depth)}.js`, [
+      {
+        regex: String.raw`^(\.\./){${depth}}(${laterDirectories.join('|')})/`,
+        message: `${directory}/ must not import a later step. Call both from collector/.`,
+      },
+      ...(PURE_DIRECTORIES.includes(directory) ? [IMPURE_IMPORTS] : []),
+    ]),
+  );
+}
+
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '**/test-results/', '**/playwright-report/']),
   js.configs.recommended,
@@ -28,21 +78,6 @@ export default defineConfig([
       'prefer-const': 'error',
     },
   },
-  {
-    files: ['{backend,common,frontend}/**/*.js'],
-    ignores: TEST_FILES,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              group: ['**/dev/**', '@salgak/dev*'],
-              message: 'Product code receives fakes as arguments and never imports them.',
-            },
-          ],
-        },
-      ],
-    },
-  },
+  restrictImports('{backend,common,frontend}/**/*.js', []),
+  LAYERS.flat().map(restrictLayerImports),
 ]);
