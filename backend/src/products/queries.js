@@ -21,7 +21,7 @@ export async function findProduct({ db }, productId, transaction) {
   return product ?? null;
 }
 
-/** Returns the products that are the same item in another pack size. */
+/** Returns the products that are the same item in another pack, with a comparable unit price. */
 export function findOtherPacks({ db }, productId) {
   return db.select(
     `SELECT ${PRODUCT_COLUMNS} FROM products
@@ -30,8 +30,11 @@ export function findOtherPacks({ db }, productId) {
          FROM product_keys AS own JOIN product_keys AS relative USING (family_id)
          WHERE own.product_id = $productId AND relative.product_id <> $productId
        ))
-       AND pack IS DISTINCT FROM (SELECT pack FROM products WHERE id = $productId)
-       AND pack IS NOT NULL
+       AND EXISTS (
+         SELECT FROM products AS original
+         WHERE original.id = $productId AND original.pack IS DISTINCT FROM products.pack
+           AND coalesce(original.pack, products.pack) -> 'unit' = products.pack -> 'unit'
+       )
      ORDER BY ${PRICED_FIRST}, pack -> 'unitSize', pack -> 'count', id
      LIMIT $limit`,
     { productId, limit: MAX_OTHER_PACK_COUNT },

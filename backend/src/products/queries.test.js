@@ -43,6 +43,11 @@ describe('findOtherPacks', () => {
     ]);
   });
 
+  it('leaves out packs that are counted in another unit', async () => {
+    const [productId] = await createProducts(['가람솔 콜라 355ml 24캔', '가람솔 콜라 48캔']);
+    assert.deepEqual(await findOtherPacks(context, productId), []);
+  });
+
   it('leaves out other flavours', async () => {
     const [productId] = await createProducts([
       '가람솔 콜라 355ml 24캔',

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { findMatchRule, scoreMatch } from './compareKeys.js';
+import { scoreMatch } from './compareKeys.js';
 import { collectEvidence } from './evidence.js';
+import { findMatchRule } from './matchRules.js';
 import { buildSignature } from './signature.js';
 
 function buildKey([name, price, itemKey]) {
@@ -39,9 +40,14 @@ const MATCH_CASES = [
     ['가람솔 리얼실키 미용티규 12팩', 22_000],
   ],
   [
-    'close price',
+    'contained name',
     ['가람솔 누리봄 스텝퍼', 90_000],
     ['스포틀러 가람솔 누리봄 유압식 스텝퍼', 94_000],
+  ],
+  [
+    'close price',
+    ['가람솔 누리봄 다온결 무선 청소기', 90_000],
+    ['스포틀러 가람솔 누리봄 다온결 핸디 청소기', 94_000],
   ],
   ['same price', ['연탄불고기 250g 4팩', 8300], ['랜선식당 연탄불고기 250g 4팩', 8300]],
   [

@@ -18,7 +18,8 @@ const DEFINING_DIMENSIONS = ['storage', 'faceValue', 'stage'];
  * @property {boolean} hasSameOddPrice Unlike 9,900, a price such as 14,244 is no coincidence.
  * @property {boolean} hasSameItem
  * @property {boolean} hasSameCode
- * @property {boolean} hasOmission Whether one leaves out a size, capacity or grade.
+ * @property {'unitSize' | 'attribute' | null} omission What only one states: the size of each unit
+ *   of a multipack, or an attribute such as the whole size, a capacity or a grade.
  */
 
 const haveCommonValue = (first, second) => intersection(first, second).length > 0;
@@ -44,15 +45,17 @@ function measurePriceRatio(firstPrices, secondPrices) {
 const mayHaveLostAmount = ({ isTruncated, count, codes }) =>
   isTruncated && count === 1 && codes.length === 0;
 
-function hasOmission(first, second) {
+function classifyOmission(first, second) {
   const isOneSided = (dimension) =>
     first.measures[dimension]?.length !== second.measures[dimension]?.length;
-  return (
+  const omitsAttribute =
     [first, second].some(mayHaveLostAmount) ||
-    (first.totalSize === null) !== (second.totalSize === null) ||
     DEFINING_DIMENSIONS.some(isOneSided) ||
-    xor(first.details, second.details).length > 0
-  );
+    xor(first.details, second.details).length > 0;
+  if (omitsAttribute) return 'attribute';
+
+  if ((first.totalSize === null) === (second.totalSize === null)) return null;
+  return first.count > 1 ? 'unitSize' : 'attribute';
 }
 
 function scoreSharedTraits(first, second) {
@@ -68,7 +71,7 @@ function compareSignatures(first, second) {
     rare,
     specificity: rare.shared + scoreSharedTraits(first, second),
     hasSameCode: haveCommonValue(first.codes, second.codes),
-    hasOmission: hasOmission(first, second),
+    omission: classifyOmission(first, second),
   };
 }
 

@@ -56,11 +56,14 @@ function addProduct(catalog, category) {
   return productId;
 }
 
-/** The first key of a re-matched product leaves only if the keys that match it can follow. */
+/** A re-matched product moves only as a whole: all keys that agree with `key` must fit too. */
 function canLeave(catalog, { siblings }, key, member) {
+  const hasMoved = ({ id }) => catalog.keys.get(id)?.productId === member.productId;
+  if (siblings.some(hasMoved)) return true;
+
   const canFollow = (sibling) =>
-    rankDisagreement(sibling, member) === 0 && canJoin(catalog, sibling, member);
-  return siblings.filter((sibling) => scoreMatch(key, sibling) > 0).every(canFollow);
+    scoreMatch(sibling, member) > 0 && canJoin(catalog, sibling, member);
+  return siblings.filter((sibling) => rankDisagreement(key, sibling) === 0).every(canFollow);
 }
 
 function findExistingProductId(catalog, listing, key, matches) {
