@@ -53,8 +53,4 @@ export const up = ({ context: transaction }) =>
     );
     CREATE INDEX price_refreshes_due ON price_refreshes (next_refresh_at)
       WHERE next_refresh_at IS NOT NULL;
-
-    -- Finds the deals that left their product since the last refresh.
-    CREATE INDEX deals_with_orphaned_badges ON deals (id)
-      WHERE product_id IS NULL AND coalesce(verdict_level, low_badge, price_exclusion) IS NOT NULL;
   `);

@@ -1,6 +1,7 @@
-import { compact, union } from 'es-toolkit';
+import { union } from 'es-toolkit';
 import { enqueueDealAlerts } from '../alerts/enqueueChecks.js';
 import { lockCatalog } from '../core/locks.js';
+import { clearUnlinkedDeals } from '../deals/clearUnlinkedDeals.js';
 import { storeDeals } from '../deals/storeDeals.js';
 import { matchDeals, needsMatching } from '../products/matchDeals.js';
 import { propagateDealChanges } from './propagateChanges.js';
@@ -22,10 +23,13 @@ export async function ingestPosts(context, { posts, isSilent = false }, transact
   const changes = await storeDeals(context, { posts, isSilent }, transaction);
 
   const dealsToMatch = changes.filter(needsMatching).map(({ deal }) => deal);
+  const linkedDeals = changes.map(({ previous }) => previous).filter((deal) => deal?.productId);
   const productIds = union(
     await matchDeals(context, dealsToMatch, transaction),
-    compact(changes.map(({ previous }) => previous?.productId)),
+    linkedDeals.map((deal) => deal.productId),
   );
+  const linkedDealIds = linkedDeals.map((deal) => deal.id);
+  await clearUnlinkedDeals(context, linkedDealIds, transaction);
   await propagateDealChanges(context, { productIds, isSilent }, transaction);
 
   if (!isSilent) await enqueueDealAlerts(context, changes.filter(needsAlertCheck), transaction);

@@ -1,4 +1,5 @@
 import { lockCatalog } from '../core/locks.js';
+import { clearUnlinkedDeals } from '../deals/clearUnlinkedDeals.js';
 import { detachKey, lockDealLink, pinKeys, redirectProduct } from '../products/corrections.js';
 import { splitObservedItems } from './malls/splitObservedItems.js';
 import { moveProductReferences } from './productReferences.js';
@@ -15,7 +16,11 @@ async function applyCorrection(context, correct, transaction) {
 
 /** Links a deal to a product, or to none when `productId` is null. Matching never undoes it. */
 export function relinkDeal(context, { dealId, productId }, transaction) {
-  const relink = () => lockDealLink(context, { dealId, productId }, transaction);
+  async function relink() {
+    const productIds = await lockDealLink(context, { dealId, productId }, transaction);
+    await clearUnlinkedDeals(context, [dealId], transaction);
+    return productIds;
+  }
   return applyCorrection(context, relink, transaction);
 }
 

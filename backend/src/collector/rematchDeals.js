@@ -1,6 +1,7 @@
 import { isEqual, last, noop, pick } from 'es-toolkit';
 import { updateRows } from '../core/bulkWrites.js';
 import { lockCatalog } from '../core/locks.js';
+import { clearUnlinkedDeals } from '../deals/clearUnlinkedDeals.js';
 import { deriveDealFields } from '../deals/deriveDealFields.js';
 import { matchDeals } from '../products/matchDeals.js';
 import { rebuildProducts } from '../products/rebuildProducts.js';
@@ -42,6 +43,8 @@ async function rematchLinkedDeals(context, cursor, transaction) {
     { productIds, changes },
     transaction,
   );
+  const dealIds = deals.map(({ id }) => id);
+  await clearUnlinkedDeals(context, dealIds, transaction);
   for (const redirect of redirects) await moveProductReferences(context, redirect, transaction);
   return { affectedIds, rowCount: products.length, nextCursor: last(productIds) };
 }

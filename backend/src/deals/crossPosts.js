@@ -47,18 +47,13 @@ function listNewlyVoidedRows(deals, groupIds) {
     .map(({ id }) => ({ id, isPriceVoided: true }));
 }
 
-/** Recomputes the cross-post groups of the products' deals, and of deals that just left them. */
+/** Recomputes the cross-post groups of the products' deals. */
 export async function groupCrossPosts({ db }, productIds, transaction) {
-  const columns = `id, sequence, source_id, product_id, mall_name, price, foreign_price, status,
-    posted_at, is_price_voided, cross_post_group_id`;
   const deals = await db.select(
-    `WITH linked AS (SELECT ${columns} FROM deals WHERE product_id = ANY($productIds::uuid[]))
-     SELECT * FROM linked
-     UNION ALL
-     SELECT ${columns} FROM deals
-     WHERE product_id IS NULL AND cross_post_group_id = ANY(ARRAY(
-       SELECT DISTINCT cross_post_group_id FROM linked
-     ))
+    `SELECT id, source_id, product_id, mall_name, price, foreign_price, status, posted_at,
+       is_price_voided, cross_post_group_id
+     FROM deals
+     WHERE product_id = ANY($productIds::uuid[])
      ORDER BY posted_at, sequence`,
     { productIds },
     transaction,

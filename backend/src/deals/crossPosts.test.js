@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { createApiClient } from '../../test/api.js';
-import { createDeal } from '../../test/deals.js';
+import { createDeal, createDeals } from '../../test/deals.js';
 import { setUpTestContext } from '../../test/testContext.js';
 
 const context = await setUpTestContext();
@@ -70,6 +70,16 @@ describe('cross-posts', () => {
     await postOn('ppomppu');
     await postOn('ruliweb');
     await postOn('ruliweb', { title: '[G마켓] 제주 감귤 5kg (27,900원/무료)' });
+    assert.deepEqual(await listCards(), ['루리웹 +0', '뽐뿌 +0']);
+  });
+
+  it('separate when all of them leave their product at once', async () => {
+    await postOn('ppomppu');
+    await postOn('ruliweb');
+    await createDeals(context, [
+      { board: 'ppomppu', postId: '1', title: '[G마켓] 제주 감귤 5kg (27,900원/무료)' },
+      { board: 'ruliweb', postId: '1', title: '[G마켓] 햇반 210g 36개 (27,900원/무료)' },
+    ]);
     assert.deepEqual(await listCards(), ['루리웹 +0', '뽐뿌 +0']);
   });
 

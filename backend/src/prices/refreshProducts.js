@@ -54,15 +54,6 @@ async function applyPlans(context, plans, transaction) {
   await upsertRows(db.PriceRefresh, collect('refreshes'), transaction);
 }
 
-function clearUnlinkedDeals({ db }, transaction) {
-  return db.execute(
-    `UPDATE deals SET verdict_level = NULL, low_badge = NULL, price_exclusion = NULL
-     WHERE product_id IS NULL AND coalesce(verdict_level, low_badge, price_exclusion) IS NOT NULL`,
-    {},
-    transaction,
-  );
-}
-
 /**
  * Brings the products' price points, lows, verdicts and drops, and their deals' badges, up to
  * date. The result depends only on the stored deals and offers and on the time, so a correction
@@ -75,5 +66,4 @@ export async function refreshProducts(context, productIds, transaction) {
     const plans = storedProducts.map((stored) => planProductWrites(stored, now));
     await applyPlans(context, plans, transaction);
   }
-  await clearUnlinkedDeals(context, transaction);
 }
