@@ -6,7 +6,7 @@ export const CODE_RESEND_SECONDS = 30;
 export const MIN_NICKNAME_LENGTH = 2;
 export const MAX_NICKNAME_LENGTH = 16;
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 
 const MAX_EMAIL_LENGTH = 254;
 const RESERVED_NICKNAME_PATTERN = /살각|운영자|운영팀|관리자|탈퇴한|admin|salgak|moderator/i;
@@ -28,7 +28,7 @@ export const emailSchema = z
   .max(MAX_EMAIL_LENGTH, EMAIL_FORMAT_MESSAGE)
   .pipe(z.email(EMAIL_FORMAT_MESSAGE));
 
-export const codeSchema = z
+const codeSchema = z
   .string(CODE_MESSAGE)
   .normalize('NFKC')
   .overwrite(removeSpaces)

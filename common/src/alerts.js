@@ -4,9 +4,9 @@ import { splitSearchTerms } from './search.js';
 
 export const MAX_KEYWORD_COUNT = 30;
 export const MAX_KEYWORD_LENGTH = 30;
-export const MAX_EXCLUDED_WORD_COUNT = 10;
+const MAX_EXCLUDED_WORD_COUNT = 10;
 export const MAX_WATCH_COUNT = 200;
-export const MAX_ALERT_PRICE = 1_000_000_000;
+const MAX_ALERT_PRICE = 1_000_000_000;
 export const KEYWORD_PREVIEW_DAYS = 7;
 export const ALERT_HISTORY_DAYS = 30;
 
@@ -30,7 +30,7 @@ function createPhraseSchema(requiredMessage) {
 
 export const keywordTextSchema = createPhraseSchema(KEYWORD_MESSAGE);
 
-export const excludedWordSchema = createPhraseSchema(EXCLUDED_WORD_MESSAGE);
+const excludedWordSchema = createPhraseSchema(EXCLUDED_WORD_MESSAGE);
 
 export const alertPriceSchema = z
   .int(PRICE_MESSAGE)

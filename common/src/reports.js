@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const DEAL_REPORT_REASONS = ['ended', 'wrong_price', 'wrong_match'];
 export const COMMENT_REPORT_REASONS = ['abuse', 'spam', 'other'];
-export const MAX_REPORT_NOTE_LENGTH = 200;
+const MAX_REPORT_NOTE_LENGTH = 200;
 
 function createReportSchema(reasons) {
   return z.object({

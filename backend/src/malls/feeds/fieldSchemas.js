@@ -5,7 +5,7 @@ import { parsePrice } from '../won.js';
 const MAX_ID_LENGTH = 100;
 const REPLACEMENT_CHARACTER = '\ufffd';
 
-export const requiredText = z.string('expected a value');
+const requiredText = z.string('expected a value');
 
 export const priceSchema = requiredText
   .transform(parsePrice)
