@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDealPrice } from '@salgak/common/dealText';
+import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { dealStrings } from '../../constants/strings/deals';
@@ -76,6 +77,7 @@ function RemoveButton({ kind, id, canRestore }) {
   );
 }
 
+// Compared by value: removing a row shifts the later ones, which makes them new objects.
 export const WishRow = memo(function WishRow({ wish }) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -100,7 +102,7 @@ export const WishRow = memo(function WishRow({ wish }) {
       <RemoveButton kind={wish.kind} id={id} canRestore={!isDeleted} />
     </View>
   );
-});
+}, isEqual);
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },

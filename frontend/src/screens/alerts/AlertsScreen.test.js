@@ -8,6 +8,9 @@ import { getRequestBodies } from '../../../test/requests';
 import { storeSession } from '../../../test/session';
 import { AlertsScreen } from './AlertsScreen';
 
+// The list renders rows from a timer, which would otherwise fire outside `act`.
+jest.useFakeTimers();
+
 const KEYWORD = {
   id: 'keyword-1',
   text: '기저귀',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatWon } from '@salgak/common/money';
+import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { WatchTargetSheet } from '../../components/alerts/WatchTargetSheet';
@@ -87,6 +88,7 @@ function WatchFooter({ watch: { product, baselinePrice, lastNotifiedPrice } }) {
   );
 }
 
+// Compared by value: removing a row shifts the later ones, which makes them new objects.
 export const WatchCard = memo(function WatchCard({ watch }) {
   const styles = useStyles();
   const removeWatch = useRemoveWatch();
@@ -104,7 +106,7 @@ export const WatchCard = memo(function WatchCard({ watch }) {
       />
     </Card>
   );
-});
+}, isEqual);
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   content: {
