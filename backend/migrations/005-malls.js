@@ -1,5 +1,5 @@
-export const up = ({ context: sequelize }) =>
-  sequelize.query(`
+export const up = ({ context: transaction }) =>
+  transaction.query(`
     CREATE TABLE observation_targets (
       id              uuid PRIMARY KEY,
       url             text NOT NULL UNIQUE,

@@ -1,5 +1,5 @@
-export const up = ({ context: sequelize }) =>
-  sequelize.query(`
+export const up = ({ context: transaction }) =>
+  transaction.query(`
     CREATE TABLE discount_codes (
       id              uuid PRIMARY KEY,
       kind            text NOT NULL CHECK (kind IN ('travel', 'overseas')),
@@ -19,7 +19,8 @@ export const up = ({ context: sequelize }) =>
       UNIQUE (site, code)
     );
 
-    CREATE INDEX discount_codes_by_source_url ON discount_codes (source_url);
+    -- A B-tree rejects a value over 2,704 bytes.
+    CREATE INDEX discount_codes_by_source_url ON discount_codes USING hash (source_url);
     CREATE INDEX discount_codes_by_deal ON discount_codes (deal_id);
 
     CREATE TABLE code_page_checks (

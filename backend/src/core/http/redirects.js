@@ -1,7 +1,7 @@
+import { MAX_HOSTNAME_LENGTH } from '../text.js';
 import { FetchError } from './fetchError.js';
 
 const MAX_REDIRECT_COUNT = 5;
-const MAX_HOSTNAME_LENGTH = 253;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 
 function parseRequestUrl(address, baseUrl) {

@@ -108,6 +108,10 @@ describe('identifyMallItem', () => {
     assert.equal(identifyMallItem('상품 링크'), null);
   });
 
+  it('returns null for a host name over 253 characters, whose item key would fit no index', () => {
+    assert.equal(identifyMallItem(`https://${'a'.repeat(250)}.example/products/1234`), null);
+  });
+
   it('names the major malls as the title parser does', () => {
     const listNames = (malls) => malls.map((mall) => mall.name);
     assert.deepEqual(difference(listNames(MAJOR_MALLS), listNames(MALLS)), []);

@@ -1,8 +1,11 @@
+import { MAX_HOSTNAME_LENGTH } from '../../core/text.js';
+
 /** Parses `text` as an http(s) URL, relative to `baseUrl` if given. Returns null otherwise. */
 export function parseHttpUrl(text, baseUrl) {
   if (typeof text !== 'string' || text.trim() === '') return null;
   const url = URL.parse(text, baseUrl);
-  return url?.protocol === 'https:' || url?.protocol === 'http:' ? url : null;
+  const isHttp = url?.protocol === 'https:' || url?.protocol === 'http:';
+  return isHttp && url.hostname.length <= MAX_HOSTNAME_LENGTH ? url : null;
 }
 
 export function isInDomain(url, domain) {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { createCode, listCodes } from '../../../test/codes.js';
 import { setUpAdminClient } from '../../../test/moderation.js';
@@ -30,6 +30,11 @@ describe('POST /admin/codes', () => {
   it('refuses a code that the site already has, under any of its names', async () => {
     await admin.post('/codes', ENTRY);
     await admin.post('/codes', { ...ENTRY, site: 'Agoda' }).expect(409);
+  });
+
+  it('accepts a source URL of 6,000 characters', async () => {
+    const sourceUrl = `https://www.agoda.com/${randomBytes(3000).toString('hex')}`;
+    await admin.post('/codes', { ...ENTRY, sourceUrl }).expect(200);
   });
 
   const invalidFields = { siteUrl: 'javascript:void(0)', expiresAt: '2027-02-30', code: 'A B' };
