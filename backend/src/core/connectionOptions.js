@@ -2,11 +2,13 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 // The server's timeout fires first if it is reachable, which leaves the connection usable.
 const CLIENT_TIMEOUT_MARGIN_MS = 1000;
-// The server drops the session, and with it the locks, of a host that has been silent for a minute.
 const SERVER_OPTIONS = [
+  // The server drops the session, and with it the locks, of a host that is silent for a minute.
   '-c tcp_keepalives_idle=30',
   '-c tcp_keepalives_interval=10',
   '-c tcp_user_timeout=60000',
+  // Compiling a feed query over many malls takes far longer than running it.
+  '-c jit=off',
 ].join(' ');
 
 /**
