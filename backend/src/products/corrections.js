@@ -5,15 +5,9 @@ import { describeProduct } from './describeProduct.js';
 import { deletePendingKeys } from './matchDeals.js';
 import { createDealListing } from './matching/listings.js';
 import { copyDealPictures } from './pictures.js';
-import { findProduct } from './queries.js';
+import { getProduct } from './queries.js';
 
 // The caller of each correction must hold the catalog lock.
-
-async function getProduct(context, productId, transaction) {
-  const product = await findProduct(context, productId, transaction);
-  if (!product) throw new NotFoundError('상품을 찾을 수 없어요.');
-  return product;
-}
 
 /** Makes the products' present keys outlast re-matching. */
 export async function pinKeys({ db }, productIds, transaction) {

@@ -1,5 +1,6 @@
 import { splitSearchTerms } from '@salgak/common/search';
 import { countBy, orderBy } from 'es-toolkit';
+import { NotFoundError } from '../core/errors.js';
 import { buildSearchParameters } from '../core/textSearch.js';
 import { createDealListing } from './matching/listings.js';
 
@@ -19,6 +20,13 @@ export async function findProduct({ db }, productId, transaction) {
     transaction,
   );
   return product ?? null;
+}
+
+/** Like `findProduct`, but throws a NotFoundError for an unknown id. */
+export async function getProduct(context, productId, transaction) {
+  const product = await findProduct(context, productId, transaction);
+  if (!product) throw new NotFoundError('상품을 찾을 수 없어요.');
+  return product;
 }
 
 /** Returns the products that are the same item in another pack, with a comparable unit price. */
