@@ -3,19 +3,13 @@ import { findDealCards } from '../deals/dealCards.js';
 import { DEAL_NOT_FOUND_MESSAGE } from '../deals/getVisibleDeal.js';
 import { deriveDealBadges } from '../prices/deriveProductState.js';
 import { listCrossPosts } from '../prices/pricing.js';
-import { findProduct } from '../products/queries.js';
+import { findProduct, getProduct } from '../products/queries.js';
 import { buildAnalysis } from '../verdicts/analysis/buildAnalysis.js';
 import { assessDeal, assessProduct } from '../verdicts/verdict.js';
 import { listPriorDeals, listRecentDeals } from './pastDeals.js';
 import { findPricedOtherPacks, loadDealPricing, loadProductPricing } from './queries.js';
 
 const NO_HISTORY = { level: null, reason: 'no_history' };
-
-export async function requireProduct(context, productId) {
-  const product = await findProduct(context, productId);
-  if (!product) throw new NotFoundError('상품을 찾을 수 없어요.');
-  return product;
-}
 
 /** An ended deal cannot be bought, so its page assesses what the product costs now. */
 function assessDealPage(pricing, listing) {
@@ -53,7 +47,7 @@ export async function loadDealDetail(context, dealId) {
 }
 
 export async function loadProductDetail(context, productId) {
-  const product = await requireProduct(context, productId);
+  const product = await getProduct(context, productId);
   const [pricing, otherPacks] = await Promise.all([
     loadProductPricing(context, product.id),
     findPricedOtherPacks(context, product.id),

@@ -1,7 +1,8 @@
 import { Router } from 'express';
 import { parseId, parseInput } from '../core/validation.js';
+import { getProduct } from '../products/queries.js';
 import { buildChart } from './chart.js';
-import { loadDealDetail, loadProductDetail, requireProduct } from './details.js';
+import { loadDealDetail, loadProductDetail } from './details.js';
 import { findDropPage } from './dropList.js';
 import { findProductsByText } from './productSearch.js';
 import { loadProductPricing } from './queries.js';
@@ -36,7 +37,7 @@ export function createDetailRouter(context) {
 
   router.get('/products/:id/prices', async (request, response) => {
     const { range } = parseInput(chartQuerySchema, request.query);
-    const product = await requireProduct(context, parseId(request.params.id));
+    const product = await getProduct(context, parseId(request.params.id));
     const pricing = await loadProductPricing(context, product.id);
     response.json(serializeChart(buildChart(pricing, range)));
   });

@@ -4,10 +4,9 @@ import { z } from 'zod';
 import { requireModerator } from '../accounts/authentication.js';
 import { findAllCodes } from '../codes/findCodes.js';
 import { codeQuerySchema } from '../codes/routes.js';
-import { NotFoundError } from '../core/errors.js';
 import { createSequencePageSchema } from '../core/sequencePages.js';
 import { parseId, parseInput } from '../core/validation.js';
-import { findProduct, listProductKeys } from '../products/queries.js';
+import { getProduct, listProductKeys } from '../products/queries.js';
 import { findActionPage, recordAction } from './actionLog.js';
 import { ACTIONS } from './actions/index.js';
 import { findCollectorHealth } from './health.js';
@@ -54,8 +53,7 @@ export function createAdminRouter(context) {
   });
 
   router.get('/admin/products/:id/keys', async (request, response) => {
-    const product = await findProduct(context, parseId(request.params.id));
-    if (!product) throw new NotFoundError();
+    const product = await getProduct(context, parseId(request.params.id));
     response.json({ items: await listProductKeys(context, product.id) });
   });
 

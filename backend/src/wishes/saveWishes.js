@@ -1,8 +1,8 @@
 import { MAX_WISHES } from '@salgak/common/wishes';
 import { withUserLock } from '../accounts/users.js';
-import { ConflictError, NotFoundError } from '../core/errors.js';
+import { ConflictError } from '../core/errors.js';
 import { getVisibleDeal } from '../deals/getVisibleDeal.js';
-import { findProduct } from '../products/queries.js';
+import { findProduct, getProduct } from '../products/queries.js';
 
 /** A screen that was opened before a merge still sends the id of the merged product. */
 async function resolveTarget(context, target, transaction) {
@@ -12,10 +12,7 @@ async function resolveTarget(context, target, transaction) {
 
 async function getCurrentPrice(context, { dealId, productId }, transaction) {
   if (dealId) return (await getVisibleDeal(context, dealId, transaction)).price;
-
-  const product = await findProduct(context, productId, transaction);
-  if (!product) throw new NotFoundError('상품을 찾을 수 없어요.');
-  return product.currentLowest;
+  return (await getProduct(context, productId, transaction)).currentLowest;
 }
 
 /** Saves `{ dealId }` or `{ productId }`. Saving it again keeps the first price. */

@@ -1,18 +1,15 @@
 import { watchSchema } from '@salgak/common/alerts';
 import { Router } from 'express';
 import { requireUser } from '../../accounts/authentication.js';
-import { NotFoundError } from '../../core/errors.js';
 import { parseId, parseInput } from '../../core/validation.js';
-import { findProduct } from '../../products/queries.js';
+import { getProduct } from '../../products/queries.js';
 import { serializeWatch } from '../serializer.js';
 import { deleteWatch, listWatches, resetWatch, saveWatch } from './watches.js';
 
 const optionalTargetSchema = watchSchema.partial();
 
-async function getRequestedProduct(context, request) {
-  const product = await findProduct(context, parseId(request.params.productId));
-  if (!product) throw new NotFoundError('상품을 찾을 수 없어요.');
-  return product;
+function getRequestedProduct(context, request) {
+  return getProduct(context, parseId(request.params.productId));
 }
 
 export function createWatchRouter(context) {
