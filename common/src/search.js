@@ -31,5 +31,7 @@ export function buildTermPattern(term) {
 }
 
 export function containsTerm(normalizedText, term) {
+  // Compiling the pattern is slow, and only a match across spaces needs it.
+  if (!normalizedText.replaceAll(' ', '').includes(term)) return false;
   return normalizedText.includes(term) || new RegExp(buildTermPattern(term)).test(normalizedText);
 }

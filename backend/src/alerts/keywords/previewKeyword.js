@@ -14,10 +14,12 @@ function buildPhrasePattern(phrase) {
 
 /** Counts the recent deals that a keyword would have caught, and returns the newest as cards. */
 export async function previewKeyword({ db, clock }, { text, excludedWords, maxPrice }) {
+  // OFFSET 0 keeps the planner from searching the GIN index, which spans all history.
   const deals = await db.select(
     `WITH caught AS (
-       SELECT DISTINCT ON (coalesce(cross_post_group_id, id)) id, posted_at, sequence FROM deals
-       WHERE posted_at >= $since AND status <> 'deleted'
+       SELECT DISTINCT ON (coalesce(cross_post_group_id, id)) id, posted_at, sequence
+       FROM (SELECT * FROM deals WHERE posted_at >= $since OFFSET 0) AS recent
+       WHERE status <> 'deleted'
          AND search_grams @> $grams::integer[]
          AND search_text ~ ALL($patterns::text[])
          AND NOT search_text ~ ANY($excludedPatterns::text[])
