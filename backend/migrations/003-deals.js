@@ -1,5 +1,5 @@
-export const up = ({ context: sequelize }) =>
-  sequelize.query(`
+export const up = ({ context: transaction }) =>
+  transaction.query(`
     CREATE TABLE sources (
       id                   smallint PRIMARY KEY,
       board                text NOT NULL UNIQUE,
@@ -86,8 +86,10 @@ export const up = ({ context: sequelize }) =>
     CREATE INDEX deals_by_product ON deals (product_id, posted_at) WHERE product_id IS NOT NULL;
     CREATE INDEX deals_by_cross_post_group ON deals (cross_post_group_id)
       WHERE cross_post_group_id IS NOT NULL;
+
+    -- GIN consults its columns in order. With the month first, a scan ends where the month does.
     CREATE INDEX deals_by_text ON deals USING gin (
-      search_grams, tags, (ARRAY[mall_name]), (ARRAY[category]),
-      (ARRAY[date_trunc('month', posted_at AT TIME ZONE 'UTC')])
+      (ARRAY[date_trunc('month', posted_at AT TIME ZONE 'UTC')]),
+      (ARRAY[mall_name]), tags, (ARRAY[category]), search_grams
     ) WITH (gin_pending_list_limit = 512);
   `);
