@@ -11,6 +11,7 @@ import { composePost, generateDeal, IRREGULAR_TITLES, pickBoard } from './posts.
 const HISTORY_DAY_COUNT = 380;
 const DAILY_OBSERVATION_DAY_COUNT = 30;
 const EARLIER_OBSERVATION_INTERVAL_DAYS = 5;
+const FIRST_POST_ID = 500_000;
 const LAST_DAY_DEAL_COUNT = 90;
 const MAX_CROSS_POST_DELAY_MINUTES = 20;
 
@@ -39,7 +40,7 @@ export function generatePastPosts(now, random) {
   ];
 
   return sortBy(posts, ['postedAt']).map(({ comments = [], ...post }, index) => {
-    const postId = String(index + 1);
+    const postId = String(FIRST_POST_ID + index);
     const endedProbability = differenceInHours(now, post.postedAt) < 48 ? 0.1 : 0.9;
     return {
       ...post,

@@ -16,7 +16,7 @@ const MALLS_BY_CATEGORY = {
 const OFFERS_PER_ITEM = 3;
 const FIRST_ITEM_ID = 7_000_000;
 const REFERENCE_DAY = '2020-01-01';
-const ONE_DAY_SALE_PROBABILITY = 0.03;
+const ONE_DAY_SALE_PROBABILITY = 0.01;
 
 export const DEMO_MALL_NAMES = [...new Set(Object.values(MALLS_BY_CATEGORY).flat())];
 

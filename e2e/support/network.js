@@ -1,15 +1,17 @@
 const API_RESOURCE_TYPES = ['xhr', 'fetch'];
 
-function failApiRequest(route) {
-  const isApiRequest = API_RESOURCE_TYPES.includes(route.request().resourceType());
-  return isApiRequest ? route.abort('internetdisconnected') : route.fallback();
+/** Passes every API call to `handleRoute`. The app's own files still load, as they do on a phone. */
+export function interceptApiRequests(page, handleRoute) {
+  return page.route('**', (route) => {
+    const isApiRequest = API_RESOURCE_TYPES.includes(route.request().resourceType());
+    return isApiRequest ? handleRoute(route) : route.fallback();
+  });
 }
 
-/** Fails every API call. The app's own files still load, as they do on a phone. */
 export function goOffline(page) {
-  return page.route('**', failApiRequest);
+  return interceptApiRequests(page, (route) => route.abort('internetdisconnected'));
 }
 
 export function goOnline(page) {
-  return page.unroute('**', failApiRequest);
+  return page.unroute('**');
 }

@@ -20,6 +20,7 @@ export function Skeleton({ count = 1, children }) {
   return (
     <Animated.View
       accessible
+      testID="skeleton"
       role="progressbar"
       aria-label={commonStrings.loading}
       style={[styles.group, !isMotionReduced && PULSE_ANIMATION]}
