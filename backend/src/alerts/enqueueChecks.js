@@ -1,7 +1,9 @@
-import { keyBy, pick, uniq } from 'es-toolkit';
+import { keyBy, pick } from 'es-toolkit';
+import { updateRows } from '../core/bulkWrites.js';
 import { enqueueJobs } from '../core/jobs.js';
 import { findAlertableDeals } from './alertableDeals.js';
 import { findDueWatches } from './watches/checkWatches.js';
+import { shouldFireWatch } from './watches/shouldFireWatch.js';
 
 export const DEAL_ALERTS_JOB = 'send_deal_alerts';
 export const WATCH_ALERTS_JOB = 'send_watch_alerts';
@@ -28,11 +30,22 @@ export async function enqueueDealAlerts(context, changes, transaction) {
   await enqueueJobs(context, jobs, transaction);
 }
 
-/** Schedules a check of each watched product whose `currentLowest` changed since the last one. */
+/**
+ * Schedules a check of each product whose new `currentLowest` would fire a watch. Most price changes
+ * fire none, and their watches are marked as checked at once instead of in one job per product.
+ */
 export async function enqueueWatchChecks(context, productIds, transaction) {
   if (productIds.length === 0) return;
   const watches = await findDueWatches(context, productIds, transaction);
-  const jobs = uniq(watches.map((watch) => watch.productId)).map((productId) => ({
+  const firingWatches = watches.filter((watch) => shouldFireWatch(watch, watch.currentLowest));
+  const firingProductIds = new Set(firingWatches.map((watch) => watch.productId));
+
+  const checkedRows = watches
+    .filter((watch) => !firingProductIds.has(watch.productId))
+    .map(({ id, currentLowest }) => ({ id, lastCheckedPrice: currentLowest }));
+  await updateRows(context.db.PriceWatch, checkedRows, transaction);
+
+  const jobs = [...firingProductIds].map((productId) => ({
     name: WATCH_ALERTS_JOB,
     payload: { productId },
   }));

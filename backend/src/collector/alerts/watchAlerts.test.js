@@ -89,6 +89,19 @@ describe("a mall's price", () => {
     await enqueueWatchChecks(context, [product.id]);
     assert.deepEqual(await db.select('SELECT id FROM graphile_worker.jobs'), []);
   });
+
+  it('that stays above the target enqueues no job', async () => {
+    await observePrices(context, product, [{ price: 110000 }]);
+    await enqueueWatchChecks(context, [product.id]);
+    assert.deepEqual(await db.select('SELECT id FROM graphile_worker.jobs'), []);
+  });
+
+  it('that rises and returns fires a watch whose target was above it', async () => {
+    await saveWatch(context, { userId: watch.userId, product, baselinePrice: 105000 });
+    await postMallPrice(context, product, { price: 110000 });
+    await postMallPrice(context, product, { price: 100000 });
+    assert.deepEqual(await listAlertedPrices(), [100000]);
+  });
 });
 
 describe('a posted deal', () => {
