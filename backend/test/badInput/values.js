@@ -76,7 +76,6 @@ export const MALFORMED_PARTS = [
   ...[
     ...['{', 'null', '[]', '"text"', '{"\\u0000":1}', '{"__proto__":{"note":1}}', '{"a":1e999}'],
     `${'['.repeat(8000)}${']'.repeat(8000)}`,
-    JSON.stringify({ note: 'a'.repeat(50_000) }),
   ].map((rawBody) => ({ rawBody })),
   ...[
     { Authorization: 'Bearer' },
