@@ -2,14 +2,19 @@ import { findQuantities } from './quantities.js';
 import { GIFT_WORDS } from './vocabulary.js';
 
 const GIFT = `(?:${GIFT_WORDS.join('|')})`;
+const ITEM_BEFORE_GIFT = `[^+]*\\d\\d[캔개팩병입] (?!추가|랜덤|무료|${GIFT})[가-힣]{2}`;
 
 const GIFT_PATTERNS = [
   // "+ (증정) 칫솔 1개"
   /\+ ?[([]증정?[)\]][^+]*/g,
+  // "+ 토마토 400g(증정)"
+  /\+ ?\p{L}[^+(]*\(증정\)/gu,
   // "(소스 2개 증정)"
   new RegExp(`[([][^()[\\]]*${GIFT}[^()[\\]]*[)\\]]`, 'g'),
-  // "+ 미니 샴푸 80ml 2개 증정", but not the plus of "1+1"
-  new RegExp(`\\+(?!\\s*\\d+(?:\\s|$))[^+]*${GIFT}[^+]*`, 'g'),
+  // "+ 미니 샴푸 80ml 2개 증정", but not the plus of "1+1" or of "+ 사이다 24캔 키링 증정"
+  new RegExp(`\\+(?!\\s*\\d+(?:\\s|$)|${ITEM_BEFORE_GIFT})[^+]*${GIFT}[^+]*`, 'g'),
+  // "+ 막창소스 3팩", unless sauce is the product
+  /\+(?<!소스.*) ?[가-힣]*소스 ?\d+[봉팩개]/g,
   // "/ 미니 샴푸 증정"
   new RegExp(` / [^/]*${GIFT}[^/]*`, 'g'),
   // "물티슈 30매 증정"

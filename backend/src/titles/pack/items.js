@@ -90,8 +90,18 @@ function removeLeadingSum(quantities) {
   return isSum ? quantities.filter((quantity) => quantity !== first) : quantities;
 }
 
+/** "1+1 오징어 200g+200g" announces the offer, then lists its items. */
+function removeAnnouncement(quantities) {
+  const [first, ...others] = quantities;
+  const isAnnouncement = first?.unit === null && first.isSum && first.value === others.length;
+  return isAnnouncement && others.every(isSize) ? others : quantities;
+}
+
 function isSample(item, mainItem) {
-  if (!item.isAdded || item.unitSize === mainItem.unitSize) return false;
+  if (!item.isAdded) return false;
+  // The wipes of "화장지 24롤 2팩 + 물티슈 30매".
+  if (item.isNamed && item.countWord === '매' && mainItem.countWord !== '매') return true;
+  if (item.unitSize === mainItem.unitSize) return false;
   // The toothbrush of "치약 180g 5개 + 칫솔 1개".
   if (item.unitSize === null) return item.count === 1 && mainItem.count >= MIN_COUNT_WITH_SAMPLE;
   return getTotalSize(item) <= MAX_SAMPLE_SHARE * getTotalSize(mainItem);
@@ -99,7 +109,7 @@ function isSample(item, mainItem) {
 
 /** Groups the quantities found in `text` into the items of a bundle. Most names have one item. */
 export function parseItems(quantities, text) {
-  const groups = groupByItem(removeLeadingSum(quantities), text);
+  const groups = groupByItem(removeLeadingSum(removeAnnouncement(quantities)), text);
   const items = removeRestatement(groups.map(parseItem).map(inheritSize));
   return items.filter((item) => !isSample(item, items[0]));
 }

@@ -6,19 +6,24 @@ import { findQuantities } from './quantities.js';
 const MIN_SHEET_COUNT = 10;
 const TOTAL_TOLERANCE = 0.05;
 
+/** Irregular ways to write a quantity, each with its replacement and an example. */
+const NOTATIONS = [
+  [/(?<=\d),(?=\d{3})/g, ''], // 1,000ml
+  [/[×✕]/g, '*'],
+  [/(?<=\d)kg(?= ?[~-] ?[\d.]{1,4}kg)/g, ''], // 5kg-6kg
+  [/(?<=\d{3})(?:can|pet)(?= ?[x*]? ?\d)/g, 'ml'], // 340can 24개
+  [/(?<=\d(?:g|ml) ?[,/] ?\d{1,2})$/g, '개'], // 340ml / 24
+  [/(?<=\d개\+\d{1,2})(?= |$)/g, '개'], // 20개+20
+  // In "100g x6+85g x6", the plus joins two items and not two numbers.
+  [/(?<=[x*] ?\d{1,3})(?= ?\+ ?[\d.]{1,6} ?(?:k?g|m?l))/g, '개'],
+  // "10종" alone may be a choice, but "10종 x 5개" is five of each.
+  [/(?<=\d)종(?= ?[x*] ?\d)/g, '개'],
+];
+
 function normalizeName(name) {
-  return (
-    name
-      .replace(/[™®]/g, '')
-      .normalize('NFKC')
-      .toLowerCase()
-      .replace(/\s+/g, ' ')
-      .replace(/(?<=\d),(?=\d{3})/g, '')
-      .replace(/[×✕]/g, '*')
-      // In "100g x6+85g x6", the plus joins two items and not two numbers.
-      .replace(/(?<=[x*] ?\d{1,3})(?= ?\+ ?[\d.]{1,6} ?(?:k?g|m?l))/g, '개')
-      // "10종" alone may be a choice, but "10종 x 5개" is five of each.
-      .replace(/(?<=\d)종(?= ?[x*] ?\d)/g, '개')
+  return NOTATIONS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    name.replace(/[™®]/g, '').normalize('NFKC').toLowerCase().replace(/\s+/g, ' '),
   );
 }
 

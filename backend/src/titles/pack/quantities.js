@@ -41,19 +41,23 @@ const QUANTITY_PATTERN = new RegExp(
 // "단백질 24g" is a nutrient, and "2개 구매시" is a condition of the offer.
 const NUTRIENT_PREFIX = /(?:단백질|프로틴|당류|평량) ?$/;
 const CONDITION_SUFFIX = /^ ?(?:구매|주문|단위|한정|까지|부터|이상 ?(?:구매|주문|무료|무배))/;
+// In "장어 1kg 손질후 700g", the second weight is what remains of the first.
+const NET_WEIGHT_PREFIX = /\dkg.*(?:손질|해동) ?후 ?$/;
 const MAX_NUTRIENT_GRAMS = 60;
 const MAX_BARE_COUNT = 200;
 
 function describesContents({ kind, unit, value, start, end }, text) {
   if (value === 0 || CONDITION_SUFFIX.test(text.slice(end))) return false;
   if (kind !== 'size') return Number.isInteger(value) && (unit !== null || value <= MAX_BARE_COUNT);
+  if (NET_WEIGHT_PREFIX.test(text.slice(0, start))) return false;
   return value > MAX_NUTRIENT_GRAMS || !NUTRIENT_PREFIX.test(text.slice(0, start));
 }
 
-/** Without a unit, "1+1" and "x 24" are counts, but "8+256gb" and the "x3" of "poco x3" are not. */
+/** Without a unit, "1+1" and "2l x 24" are counts, but "8+256gb" and "가습기 x50" are not. */
 function isBareCount({ multiplier, amount }, { before, after, isDevice }) {
   if (amount.includes('+')) return !/^ ?(?:[gtm]b?\b|등급)/.test(after);
-  const isModel = isDevice || /(?<![\da-z]|\d )[a-z]{3,} ?$/.test(before);
+  const followsName = multiplier === 'x' && /^\D* $/.test(before);
+  const isModel = isDevice || followsName || /(?<![\da-z]|\d )[a-z]{3,} ?$/.test(before);
   return Boolean(multiplier) && !isModel && !/^[a-z가-힣]/.test(after);
 }
 
@@ -63,7 +67,8 @@ function classifyQuantity(groups, surroundings) {
   if (!unit) return isBareCount(groups, surroundings) ? 'package' : null;
   if (isDevice && /^[gtp]$/.test(unit)) return null;
   if (unit in SIZE_UNITS) return 'size';
-  const isApproximate = /(?<![가-힣])약 ?$/.test(before) || /^ ?내외/.test(after);
+  const isApproximate =
+    /[~-]/.test(groups.amount) || /(?<![가-힣])약 ?$/.test(before) || /^ ?내외/.test(after);
   return isApproximate ? 'portion' : COUNT_KINDS.get(unit);
 }
 
