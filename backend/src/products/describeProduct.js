@@ -6,6 +6,7 @@ import { hasUsedMarker } from '../titles/notices.js';
 import { removeExtras } from '../titles/pack/extras.js';
 import { parsePack } from '../titles/pack/parsePack.js';
 import { buildSignature } from './identity/signature.js';
+import { PROMOTION_WORDS } from './identity/vocabulary/fillers.js';
 import { measureCoverage } from './identity/wordOverlap.js';
 import { countFillers } from './identity/words.js';
 
@@ -22,9 +23,23 @@ const WEIGHTS = {
   space: 0.05,
 };
 
-/** Gifts and the other products of a post belong to one offer, not to the product. */
+const PROMOTION = `(?:${PROMOTION_WORDS.join('|')})`;
+
+const PROMOTION_PATTERNS = [
+  /^\d{1,2}%(?:\+\d{1,2}%)? /, // 15%+5% 참외
+  new RegExp(String.raw`[([]${PROMOTION}(?![가-힣])[^()[\]\d]*[)\]]`, 'g'), // (도착보장/무라벨)
+  new RegExp(String.raw`(?<!\S)${PROMOTION}(?!\S)`, 'g'), // 기저귀 모음전
+  /(?<=\d[개팩봉병캔입]\)?) \/ \D*$/, // 캔김 5개 / 끝까지 바삭하다
+];
+
+function removePromotion(name) {
+  return PROMOTION_PATTERNS.reduce((text, pattern) => text.replace(pattern, ' '), name);
+}
+
+/** Promotion, gifts and the other products of a post belong to one offer, not to the product. */
 function cleanName(listedName, { qualifiers }) {
-  const name = cleanText(removeExtras(listedName)).replace(/[ ,/.]+$/, '') || listedName;
+  const name =
+    cleanText(removePromotion(removeExtras(listedName))).replace(/[ ,/.]+$/, '') || listedName;
   return qualifiers.includes('used') && !hasUsedMarker(name) ? `${name} (중고·리퍼)` : name;
 }
 

@@ -102,6 +102,12 @@ describe('matching new deals', () => {
     assert.deepEqual(await listProductGroups(context), [[names[0], names[1]]]);
   });
 
+  it('does not chain two unknown flavours through a title that states none', async () => {
+    const names = ['가람솔 젤리 12봉 은하수', '가람솔 젤리 12봉', '가람솔 젤리 12봉 노을빛'];
+    await createNamedDeals(context, names);
+    assert.deepEqual(await listProductGroups(context), [names.slice(0, 2)]);
+  });
+
   it('finds a product behind many newer ones that share its common words', async () => {
     const others = Array.from({ length: 60 }, (_, index) => `검은콩 두유 ${index}호 190ml 24팩`);
     await createNamedDeals(context, [SOY_MILK, ...others, REWORDED_SOY_MILK]);
@@ -175,7 +181,7 @@ describe('matching changed deals', () => {
       title: buildTitle('가람솔 밴딩 반바지', 20_000),
       shopUrl: SHOP_URL,
     });
-    const deal = await createDeal(context, { title: buildTitle('마실 밴딩 반바지', 23_000) });
+    const deal = await createDeal(context, { title: buildTitle('코튼 밴딩 반바지', 23_000) });
     assert.equal(deal.productId, null);
 
     await editDeal(deal, { shopUrl: SHOP_URL });

@@ -1,6 +1,7 @@
 import { intersection } from 'es-toolkit';
+import { compareAdditions } from './additions.js';
 import { findConflict } from './conflicts.js';
-import { collectEvidence, measureOverlap } from './evidence.js';
+import { collectEvidence } from './evidence.js';
 import { findMatchRule } from './matchRules.js';
 
 const DISAGREEMENT = { none: 0, wording: 1, conflict: 2 };
@@ -23,6 +24,6 @@ export function rankDisagreement(first, second) {
   if (findConflict(first.signature, second.signature)) return DISAGREEMENT.conflict;
   if (intersection(first.signature.codes, second.signature.codes).length > 0)
     return DISAGREEMENT.none;
-  const { replaced } = measureOverlap(first.signature, second.signature, 'rareWords');
-  return replaced > 1 ? DISAGREEMENT.wording : DISAGREEMENT.none;
+  const { hasCompetingWords } = compareAdditions(first.signature, second.signature);
+  return hasCompetingWords ? DISAGREEMENT.wording : DISAGREEMENT.none;
 }

@@ -67,8 +67,10 @@ function hasExtraVariant(first, second) {
 
 /** Whether `first` bundles something that `second` does not. Two bundles may word a part freely. */
 function hasExtraPart(first, second) {
-  return first.parts.slice(1).some((part) => {
+  return first.parts.some((part, index) => {
     const { shared, extra } = measureCoverage(part, second.words);
+    // The first part carries the maker and the sales talk.
+    if (index === 0) return shared === 0;
     return second.parts.length < first.parts.length ? extra > 0 : extra > shared;
   });
 }

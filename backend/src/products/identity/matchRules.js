@@ -13,22 +13,15 @@ const MATCH_RULES = [
     name: 'same rare words',
     maxPriceRatio: 1.35,
     requiresPrice: false,
-    applies: ({ shared, replaced, rare, specificity }) =>
-      specificity >= 4 && rare.added === 0 && replaced <= shared / 4,
-  },
-  {
-    name: 'same long name',
-    maxPriceRatio: 1.6,
-    requiresPrice: false,
-    applies: ({ replaced, rare, specificity }) =>
-      specificity >= 8 && rare.added === 0 && replaced === 0,
+    applies: ({ replaced, inserted, rare, specificity }) =>
+      specificity >= 4 && replaced === 0 && inserted === 0 && rare.added === 0,
   },
   {
     name: 'same mall item',
     maxPriceRatio: 1.3,
     requiresPrice: false,
-    applies: ({ hasSameItem, shared, replaced }) =>
-      hasSameItem && shared >= 3 && replaced <= shared / 2,
+    applies: ({ hasSameItem, hasCompetingWords, shared, replaced }) =>
+      hasSameItem && !hasCompetingWords && shared >= 3 && replaced <= shared / 2,
   },
   {
     name: 'same model code',
@@ -40,48 +33,54 @@ const MATCH_RULES = [
     name: 'small addition',
     maxPriceRatio: 1.3,
     requiresPrice: false,
-    applies: ({ shared, replaced, rare, specificity }) =>
-      specificity >= 7 && shared >= 12 && replaced === 0 && rare.added <= shared / 4,
+    applies: ({ shared, replaced, inserted, rare, specificity }) =>
+      specificity >= 8 && replaced === 0 && inserted <= 1 && rare.added <= shared / 4,
   },
   {
-    name: 'added words',
-    maxPriceRatio: 1.2,
+    name: 'surrounding words',
+    maxPriceRatio: 1.25,
     requiresPrice: true,
-    applies: ({ shared, replaced, rare, specificity }) =>
-      specificity >= 4 && replaced === 0 && rare.added <= shared / 2,
+    applies: ({ replaced, inserted, specificity }) =>
+      specificity >= 4 && replaced === 0 && inserted === 0,
   },
   {
-    name: 'misspelling',
+    name: 'same model name',
     maxPriceRatio: 1.15,
-    requiresPrice: true,
-    applies: ({ shared, added, specificity }) => specificity >= 4 && shared >= 8 && added === 1,
+    requiresPrice: false,
+    applies: ({ hasSameModel, shared, replaced, rare, specificity }) =>
+      hasSameModel && specificity >= 5 && rare.replaced <= 1 && replaced <= shared / 3,
   },
   {
-    name: 'contained name',
-    maxPriceRatio: 1.15,
+    name: 'generic words added',
+    maxPriceRatio: 1.12,
     requiresPrice: true,
-    applies: ({ replaced, specificity }) => specificity >= 6 && replaced === 0,
+    applies: ({ hasAmount, omission, shared, replaced, prefixed, inserted }) =>
+      hasAmount && !omission && shared >= 4 && replaced + prefixed + inserted === 0,
   },
   {
-    name: 'close price',
-    maxPriceRatio: 1.06,
+    name: 'inserted words',
+    maxPriceRatio: 1.08,
     requiresPrice: true,
-    applies: ({ shared, replaced, rare, specificity }) =>
-      rare.replaced === 0 && replaced <= shared / 3 && specificity >= (replaced === 0 ? 5 : 8),
+    applies: ({ shared, added, replaced, specificity }) =>
+      specificity >= 4 && replaced === 0 && added <= shared * 2,
   },
   {
     name: 'same price',
     maxPriceRatio: 1.02,
     requiresPrice: true,
-    applies: ({ shared, replaced, rare, specificity }) =>
-      specificity >= 2 && shared >= 4 && rare.replaced === 0 && replaced <= shared / 3,
+    applies: ({ hasCompetingWords, shared, replaced, rare, specificity }) =>
+      !hasCompetingWords &&
+      specificity >= 2 &&
+      shared >= 4 &&
+      rare.replaced === 0 &&
+      replaced <= shared / 3,
   },
   {
     name: 'same odd price',
     maxPriceRatio: 1,
     requiresPrice: true,
-    applies: ({ hasSameOddPrice, shared, replaced }) =>
-      hasSameOddPrice && shared >= 4 && replaced <= shared / 3,
+    applies: ({ hasSameOddPrice, hasCompetingWords, shared, replaced }) =>
+      hasSameOddPrice && !hasCompetingWords && shared >= 4 && replaced <= shared / 3,
   },
 ];
 

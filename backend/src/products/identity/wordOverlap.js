@@ -1,5 +1,5 @@
 import { sumBy, uniq } from 'es-toolkit';
-import { extractConsonants } from './transliteration.js';
+import { extractConsonants, removeVowels, spellsAcronym } from './transliteration.js';
 import { isHangul } from './words.js';
 
 const LETTERS_PER_SYLLABLE = 2;
@@ -12,11 +12,16 @@ function measureWord(word) {
   return Math.min(Math.ceil(word.length / LETTERS_PER_SYLLABLE), MAX_LATIN_WORD_LENGTH);
 }
 
-/** A syllable is shared when it has the same neighbour in the other text. */
+/** A syllable is shared when it has the same neighbour in the other text. One vowel may differ. */
 function countSharedSyllables(word, otherText) {
   const hasPairAt = (index) =>
     index >= 0 && index + 2 <= word.length && otherText.includes(word.slice(index, index + 2));
-  return [...word].filter((syllable, index) => hasPairAt(index - 1) || hasPairAt(index)).length;
+  const count = [...word].filter(
+    (syllable, index) => hasPairAt(index - 1) || hasPairAt(index),
+  ).length;
+  const differsInOneSyllable = count > 0 && count === word.length - 1;
+  const isRespelled = differsInOneSyllable && removeVowels(otherText).includes(removeVowels(word));
+  return isRespelled ? word.length : count;
 }
 
 /** Whether `word`, or the whole phrase in its script, is in `otherWords` in the other script. */
@@ -24,6 +29,8 @@ function isTransliterated(word, words, otherWords) {
   const isSameScript = (other) => isHangul(other) === isHangul(word);
   const foreignWords = otherWords.filter((other) => !isSameScript(other));
   if (foreignWords.length === 0 || /\d/.test(word)) return false;
+  if (foreignWords.some((other) => spellsAcronym(word, other) || spellsAcronym(other, word)))
+    return true;
 
   const consonantLists = [word, words.filter(isSameScript).join('')]
     .map(extractConsonants)
@@ -32,12 +39,11 @@ function isTransliterated(word, words, otherWords) {
   return consonantLists.length > 0 && [...foreignWords, foreignWords.join('')].some(soundsAlike);
 }
 
-function measureSharedPart(word, words, otherWords) {
+function measureSharedPart(word, { words, otherWords, otherText }) {
   // One or two letters occur inside too many unrelated words.
   if (/^[a-z]{1,2}$/.test(word))
     return otherWords.some((other) => other.split(/\d+/).includes(word)) ? 1 : 0;
 
-  const otherText = otherWords.join('');
   if (otherText.includes(word)) return measureWord(word);
   const syllableCount = isHangul(word) ? countSharedSyllables(word, otherText) : 0;
   return syllableCount === 0 && isTransliterated(word, words, otherWords)
@@ -48,6 +54,7 @@ function measureSharedPart(word, words, otherWords) {
 /** Measures how much of `words` is in `otherWords`, in any order and spacing, in syllables. */
 export function measureCoverage(words, otherWords) {
   const distinctWords = uniq(words);
-  const shared = sumBy(distinctWords, (word) => measureSharedPart(word, words, otherWords));
+  const texts = { words, otherWords, otherText: otherWords.join('') };
+  const shared = sumBy(distinctWords, (word) => measureSharedPart(word, texts));
   return { shared, extra: sumBy(distinctWords, measureWord) - shared };
 }

@@ -1,10 +1,10 @@
 import { compact, escapeRegExp, orderBy, partition } from 'es-toolkit';
 import { BRANDS } from '../../titles/vocabulary/brands.js';
-import { COMMON_WORDS } from './vocabulary/commonWords.js';
+import { COMMON_WORDS, GENERIC_WORDS } from './vocabulary/commonWords.js';
 import { FILLERS, WHOLE_WORD_FILLERS } from './vocabulary/fillers.js';
 import { SYNONYMS } from './vocabulary/synonyms.js';
 
-const WORD_PATTERN = /[가-힣]+|[a-z\d]+(?:\.\d+[a-z]*)?|[^\P{L}a-z가-힣]+/gu;
+const WORD_PATTERN = /[가-힣]+|[a-z\d]+(?:(?<=\d)\.\d+[a-z]*)?|[^\P{L}a-z가-힣]+/gu;
 
 export const isHangul = (word) => /^[가-힣]/.test(word);
 
@@ -23,6 +23,7 @@ const USUAL_SPELLINGS = new Map(
 const SPELLING_PATTERN = buildVocabularyPattern([...USUAL_SPELLINGS.keys()]);
 const FILLER_PATTERN = buildVocabularyPattern(FILLERS);
 const COMMON_WORD_PATTERN = buildVocabularyPattern(COMMON_WORDS);
+const GENERIC_WORD_PATTERN = buildVocabularyPattern(GENERIC_WORDS);
 
 const isWholeWordFiller = (word) => WHOLE_WORD_FILLERS.has(word);
 
@@ -50,4 +51,9 @@ export function countFillers(text) {
 /** Returns what remains of `words` without those that many products share. */
 export function selectRareWords(words) {
   return splitWords(words.join(' ').replace(COMMON_WORD_PATTERN, ' '));
+}
+
+/** Returns what remains of `words` without kinds and common adjectives. */
+export function removeGenericWords(words) {
+  return splitWords(words.join(' ').replace(GENERIC_WORD_PATTERN, ' '));
 }

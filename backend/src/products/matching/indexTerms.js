@@ -1,4 +1,5 @@
 import { compact, uniq } from 'es-toolkit';
+import { describeFamily } from '../identity/signature.js';
 import { hashText } from './hashText.js';
 
 /** The total weight of shared terms that makes a key a candidate. */
@@ -23,14 +24,20 @@ function listPartitions({ count, totalSize }) {
 const createTerms = (texts, weight) =>
   compact(texts).map((text) => ({ id: hashText(text), weight }));
 
-/** Returns the terms that follow from a key's name. A model code makes a candidate on its own. */
+/**
+ * Returns the terms that follow from a key's name. A model code or the whole name makes a candidate
+ * on its own, even after newer keys have displaced the key from the lists of its grams.
+ */
 export function extractNameTerms({ signature }) {
   const grams = extractGrams(signature.words);
-  const gramTexts = listPartitions(signature).flatMap((partition) =>
-    grams.map((gram) => `${partition}:${gram}`),
-  );
+  const partitions = listPartitions(signature);
+  const gramTexts = partitions.flatMap((partition) => grams.map((gram) => `${partition}:${gram}`));
   const codeTexts = signature.codes.map((code) => `code:${code}`);
-  return [...createTerms(gramTexts, 1), ...createTerms(codeTexts, MIN_CANDIDATE_WEIGHT)];
+  const nameTexts = partitions.map((partition) => `${partition}=${describeFamily(signature)}`);
+  return [
+    ...createTerms(gramTexts, 1),
+    ...createTerms([...codeTexts, ...nameTexts], MIN_CANDIDATE_WEIGHT),
+  ];
 }
 
 /** Returns the terms that differ between listings of one key. */

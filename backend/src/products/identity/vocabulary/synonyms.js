@@ -5,7 +5,8 @@ export const SYNONYMS = parseTerms(`
   프로|pro 플러스|plus 울트라|ultra 맥스|max 미니|mini 에어|air 라이트|lite|light 슬림|slim 슈퍼|super|수퍼
   제로|zero|제로슈거|제로슈가|제로칼로리 디카페인|제로카페인|디카프 오리지널|오리지날|original 클래식|classic
   스탠다드|스탠더드|standard 디럭스|deluxe 얼티밋|얼티메이트|ultimate 골드|gold 컴플리트|complete
-  2|ii 3|iii 4|iv 아이스|ice 노이즈캔슬링|노캔 리모컨|리모콘 2in1|투인원 베개|베게 메쉬|매쉬 소고기|쇠고기
+  2|ii 3|iii 4|iv 6|vi 7|vii 8|viii
+  아이스|ice 노이즈캔슬링|노캔 리모컨|리모콘 2in1|투인원 베개|베게 메쉬|매쉬 소고기|쇠고기
   갤럭시|galaxy 아이폰|iphone 아이패드|ipad 에어팟|airpods 맥북|macbook 워치|watch 버즈|buds 핏|fit 탭|tab
   스위치|switch|ns 컨트롤러|controller|콘트롤러 프로컨트롤러|프로콘 듀얼센스|dualsense 라이젠|ryzen 지포스|geforce
   라데온|radeon 게이밍|gaming|게임용 무선|wireless 블루투스|bluetooth 와이파이|wifi
