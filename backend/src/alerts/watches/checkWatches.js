@@ -2,6 +2,7 @@ import { subMilliseconds } from 'date-fns';
 import { partition } from 'es-toolkit';
 import { Op } from 'sequelize';
 import { OFFER_FRESHNESS_MS } from '../../prices/listings.js';
+import { buildIndexedLookup } from '../../products/matching/indexedLookup.js';
 import { findAlertableDeals } from '../alertableDeals.js';
 import { describeDeal, describeMallOffer, describeWatchMatch } from '../alertContent.js';
 import { lockUsers } from '../lockUsers.js';
@@ -15,7 +16,7 @@ export function findDueWatches({ db }, productIds, transaction) {
   return db.select(
     `SELECT watch.id, user_id, product_id, baseline_price, last_notified_price, current_lowest
      FROM price_watches AS watch JOIN products ON products.id = product_id
-     WHERE product_id = ANY($productIds::uuid[])
+     WHERE ${buildIndexedLookup('product_id', '$productIds::uuid[]')}
        AND last_checked_price IS DISTINCT FROM current_lowest`,
     { productIds },
     transaction,
