@@ -1,10 +1,12 @@
 import { subDays } from 'date-fns';
+import { chunk } from 'es-toolkit';
 import { FEED_ID_PREFIX } from '../malls/feeds/parseFeed.js';
 import { identifyMallItem } from '../malls/links/identifyMallItem.js';
 import { LIST_PRICE_ONLY_MALL_IDS } from '../malls/pages/pageParsers.js';
 import { addTargets, describeTarget, RETENTION_DAYS } from './targets.js';
 
 const LIVE_DEAL_DAYS = 3;
+const LINK_BATCH_SIZE = 1000;
 
 /** LIKE patterns for the keys of items whose page cannot give a price. */
 const UNOBSERVABLE_KEY_PATTERNS = [
@@ -50,11 +52,13 @@ export async function discoverProductPages(context, transaction) {
     { ...bindPeriods(context.clock), patterns: UNOBSERVABLE_KEY_PATTERNS },
     transaction,
   );
-  const targets = links
-    .map(({ url }) => identifyMallItem(url))
-    .filter((item) => item?.itemKey)
-    .map(({ canonicalUrl }) => describeTarget('page', canonicalUrl));
-  await addTargets(context, targets, transaction);
+  for (const batch of chunk(links, LINK_BATCH_SIZE)) {
+    const targets = batch
+      .map(({ url }) => identifyMallItem(url))
+      .filter((item) => item?.itemKey)
+      .map(({ canonicalUrl }) => describeTarget('page', canonicalUrl));
+    await addTargets(context, targets, transaction);
+  }
 }
 
 /** Updates which pages have priority. A page that gains it is due at once. */

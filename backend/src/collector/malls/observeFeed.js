@@ -1,17 +1,16 @@
-import { range, Semaphore } from 'es-toolkit';
+import { Mutex } from 'es-toolkit';
 import { parseFeed } from '../../malls/feeds/parseFeed.js';
 import { detachMissingItems } from '../../observations/observedItems.js';
 import { downloadFeed } from './downloadFeed.js';
 import { FeedReport } from './feedReport.js';
 import { storeItems, withdrawOffers } from './storeItems.js';
 
-export const FEED_BATCH_SIZE = 500;
+export const FEED_BATCH_SIZE = 200;
 const MAX_BATCH_SIZE = 1000;
-// While PostgreSQL writes one batch, the process parses and prices the next.
-const CONCURRENT_BATCH_COUNT = 3;
 
-// Shared by all feeds of the process, so that they leave database connections for polls and alerts.
-const batchSlots = new Semaphore(CONCURRENT_BATCH_COUNT);
+// Pricing a batch blocks the event loop, and so delays each query of a poll or an alert. Batches
+// are therefore small, and all feeds of the process take turns.
+const batchMutex = new Mutex();
 
 /** Keeps adjacent variants of an item in one batch, where they compete for its offer. */
 async function* batchItems(rows, mallName, report) {
@@ -27,19 +26,6 @@ async function* batchItems(rows, mallName, report) {
     items.push({ ...row.item, mallName });
   }
   if (items.length > 0) yield items;
-}
-
-/** Stops at the first failure, and rethrows it once the batches in progress have ended. */
-async function storeConcurrently(batches, storeBatch) {
-  async function consumeBatches() {
-    for await (const items of batches) {
-      await batchSlots.acquire();
-      await storeBatch(items).finally(() => batchSlots.release());
-    }
-  }
-  const consumers = range(CONCURRENT_BATCH_COUNT).map(consumeBatches);
-  await Promise.allSettled(consumers);
-  await Promise.all(consumers);
 }
 
 async function withdrawMissingItems(context, { feedId, since }, report) {
@@ -77,9 +63,12 @@ export async function observeFeed(context, target, abortSignal) {
     abortSignal?.throwIfAborted();
     report.addCounts(await storeItems(context, items, feedId));
   }
-  await downloadFeed(context, target, (stream) => {
+  await downloadFeed(context, target, async (stream) => {
     const rows = parseFeed(stream, { format, encoding, now: startedAt });
-    return storeConcurrently(batchItems(rows, target.mallName, report), storeBatch);
+    for await (const items of batchItems(rows, target.mallName, report)) {
+      await batchMutex.acquire();
+      await storeBatch(items).finally(() => batchMutex.release());
+    }
   });
 
   if (!isSummary && !report.isPossiblyCutOff()) {
