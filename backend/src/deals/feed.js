@@ -46,9 +46,13 @@ export async function findFeedPage(context, query) {
 
 /** Counts the cards that a refresh would add to a listing taken at `snapshot`. */
 export async function countNewDeals(context, { snapshot, ...filters }) {
-  const { condition, bind } = buildFeedFilter(filters, await getLatestSequence(context));
+  const latestSequence = await getLatestSequence(context);
+  const { condition, ginCondition, bind } = buildFeedFilter(filters, latestSequence);
+  // Without the subquery, the planner scans a whole category to save a few cross-post checks.
   const rows = await context.db.select(
-    `SELECT id FROM deals AS deal WHERE sequence > $seenSequence AND ${condition} LIMIT $maxCount`,
+    `SELECT id
+     FROM (SELECT * FROM deals WHERE sequence > $seenSequence AND ${ginCondition} OFFSET 0) AS deal
+     WHERE ${condition} LIMIT $maxCount`,
     { ...bind, seenSequence: snapshot, maxCount: MAX_NEW_DEAL_COUNT },
   );
   return rows.length;

@@ -2,7 +2,7 @@ import { splitSearchTerms } from '@salgak/common/search';
 import { compact, uniq } from 'es-toolkit';
 import { buildSearchParameters } from '../core/textSearch.js';
 
-const joinConditions = (conditions) => compact(conditions).join(' AND ');
+const joinConditions = (conditions) => compact(conditions).join(' AND ') || 'true';
 
 /**
  * Of the cross-posts that match the filter, the card is the active one that was stored first.
