@@ -7,6 +7,7 @@ import { unwrapLink } from '../malls/links/unwrapLink.js';
 
 const MAX_POST_ID_LENGTH = 64;
 const EARLIEST_POSTED_AT = new Date('2000-01-01T00:00:00Z');
+const COMPACT_UTC_OFFSET = /([+-]\d\d)(\d\d)$/;
 const UTC_OFFSET_SUFFIX = /(Z|[+-]\d\d:\d\d)$/;
 
 const utf8Decoder = new TextDecoder('utf-8', { fatal: true });
@@ -19,7 +20,7 @@ const textSchema = z
 // The communities are Korean, so a time without an offset is Korean time.
 const timeSchema = z
   .string()
-  .transform((text) => text.trim().replace(' ', 'T'))
+  .transform((text) => text.trim().replace(' ', 'T').replace(COMPACT_UTC_OFFSET, '$1:$2'))
   .pipe(
     z.iso.datetime({
       offset: true,

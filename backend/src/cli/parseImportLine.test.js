@@ -26,6 +26,11 @@ describe('parseImportLine', () => {
     assert.equal(post.postedAt.toISOString(), '2026-12-01T00:30:00.000Z');
   });
 
+  it('accepts an offset without a colon', () => {
+    const { post } = parseFields({ postedAt: '2026-12-01T09:30:00+0900' });
+    assert.equal(post.postedAt.toISOString(), '2026-12-01T00:30:00.000Z');
+  });
+
   it('rejects an ambiguous date', () => {
     assert.match(parseFields({ postedAt: '01/02/2026' }).error, /^postedAt: expected an ISO 8601/);
   });
