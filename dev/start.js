@@ -13,6 +13,7 @@ import { DEMO_MALL_NAMES } from './demo/mallOffers.js';
 import { classifyDatabase, seedDemoData } from './demo/seed.js';
 import { runExpo } from './expo.js';
 import { describeSimulatedFeed } from './simulator/malls/createMallSimulator.js';
+import { describeMallSite } from './simulator/malls/mallSites.js';
 import { createDevApp, startDevStack } from './stack.js';
 
 const devConfigSchema = z.object({
@@ -24,8 +25,16 @@ const devConfigSchema = z.object({
 
 function startStack({ DATABASE_URL, LOG_LEVEL }) {
   const feeds = DEMO_MALL_NAMES.map((mallName) => describeSimulatedFeed(mallName));
+  const listingUrls = DEMO_MALL_NAMES.flatMap(
+    (mallName) => describeMallSite(mallName).listingUrl ?? [],
+  );
   return startDevStack({
-    environment: { DATABASE_URL, LOG_LEVEL, MALL_FEEDS: JSON.stringify(feeds) },
+    environment: {
+      DATABASE_URL,
+      LOG_LEVEL,
+      MALL_FEEDS: JSON.stringify(feeds),
+      MALL_LISTING_URLS: listingUrls.join(),
+    },
     clock: systemClock,
     logDestination: pretty({ ignore: 'pid,hostname', singleLine: true }),
     onMessage: ({ to, code }) => console.log(`Sign-in code for ${to}: ${code}`),

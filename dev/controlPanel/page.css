@@ -1,5 +1,6 @@
 body {
   max-width: 60rem;
+  word-break: keep-all;
   margin: 0 auto;
   padding: 1rem;
   background: #f5f2ee;
@@ -11,6 +12,7 @@ body {
 header,
 form {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 0.5rem;
 }
