@@ -1,4 +1,4 @@
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
@@ -43,7 +43,10 @@ export function KeyButton({
       {({ pressed }) => (
         <>
           <View style={[styles.edge, { backgroundColor: colors[edge] }]} />
-          <View style={[styles.face, { backgroundColor: colors[face] }, pressed && styles.pressed]}>
+          <View
+            style={[styles.face, { backgroundColor: colors[face] }, pressed && styles.pressed]}
+          />
+          <View collapsable={false} style={[styles.content, pressed && styles.pressed]}>
             {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
             {icon && !isLoading && <Icon name={icon} color={content} />}
             {!(isCompact && isLoading) && (
@@ -59,17 +62,11 @@ export function KeyButton({
 }
 
 const useStyles = createThemedStyles(({ spacing, radii }) => ({
-  key: { paddingBottom: EDGE_HEIGHT },
-  edge: {
-    position: 'absolute',
-    top: EDGE_HEIGHT,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    borderRadius: radii.md,
-  },
-  face: {
-    flexGrow: 1,
+  key: { justifyContent: 'center', paddingBottom: EDGE_HEIGHT },
+  edge: { ...StyleSheet.absoluteFill, top: EDGE_HEIGHT, borderRadius: radii.md },
+  // Not `flexGrow`: unlike CSS, React Native's Yoga would grow the key to its parent's height.
+  face: { ...StyleSheet.absoluteFill, bottom: EDGE_HEIGHT, borderRadius: radii.md },
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
