@@ -6,6 +6,7 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { QueryView } from '../states/QueryView';
 import { Skeleton, SkeletonBlock } from '../states/Skeleton';
 import { StateView } from '../states/StateView';
+import { ChartScrubber } from './ChartScrubber';
 import { PriceLine } from './PriceLine';
 
 /** Loads and draws the price history of `product` over `range`. */
@@ -13,6 +14,7 @@ export function PriceChart({ product, range, height, isInteractive }) {
   const styles = useStyles();
   const query = usePriceHistory(product, range);
   const [width, setWidth] = useState(0);
+  const [plot, setPlot] = useState(null);
 
   const skeleton = (
     <Skeleton>
@@ -25,15 +27,16 @@ export function PriceChart({ product, range, height, isInteractive }) {
       return <StateView illustration="chart" title={priceStrings.emptyRange} />;
     }
     if (width === 0) return skeleton;
+
+    const line = (
+      <PriceLine history={history} width={width} height={height} onPlotLayout={setPlot} />
+    );
+    if (!isInteractive) return line;
     // The key discards a selection that belongs to another range.
     return (
-      <PriceLine
-        key={history.range}
-        history={history}
-        width={width}
-        height={height}
-        isInteractive={isInteractive}
-      />
+      <ChartScrubber key={history.range} history={history} plot={plot}>
+        {line}
+      </ChartScrubber>
     );
   }
 
@@ -52,5 +55,5 @@ export function PriceChart({ product, range, height, isInteractive }) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   // The chart brings its own side padding.
-  frame: { marginHorizontal: -spacing.sm, touchAction: 'pan-y' },
+  frame: { marginHorizontal: -spacing.sm },
 }));

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo } from 'react';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
@@ -9,7 +9,6 @@ import {
   describeChart,
   formatAxisPrice,
 } from './chartModel';
-import { ChartTooltip } from './ChartTooltip';
 
 const DASH_PATTERN = [4, 4];
 /** Up to this many points, each one gets a dot, so that a line is not taken for daily data. */
@@ -22,17 +21,12 @@ function getDotAppearance(point, { points, rangeLow }) {
 }
 
 function getChartAppearance({ colors, fonts }, allTimeLow) {
-  const dashed = { strokeWidth: 1, strokeDasharray: DASH_PATTERN };
   return {
-    series: [
-      { yKey: 'price', color: colors.brand, strokeWidth: 2, area: true },
-      // The chart ignores a touch on a day without a value, so this hidden series fills every day.
-      { yKey: 'nearestPrice', strokeOpacity: 0, dot: false },
-    ],
+    series: [{ yKey: 'price', color: colors.brand, strokeWidth: 2, area: true }],
     areaFill: { fromOpacity: 0.16, toOpacity: 0.04 },
-    referenceLines: [{ ...dashed, y: allTimeLow.price, color: colors.accent }],
-    crosshair: { ...dashed, color: colors.muted },
-    activeDot: { radius: 5, fill: colors.card, stroke: colors.text, strokeWidth: 2 },
+    referenceLines: [
+      { y: allTimeLow.price, color: colors.accent, strokeWidth: 1, strokeDasharray: DASH_PATTERN },
+    ],
     theme: {
       background: colors.card,
       plotBackground: colors.card,
@@ -43,13 +37,11 @@ function getChartAppearance({ colors, fonts }, allTimeLow) {
   };
 }
 
-/** Draws `history`, which has at least one point. An interactive chart follows a finger. */
-export const PriceLine = memo(function PriceLine({ history, width, height, isInteractive }) {
+/** Draws `history`, which has at least one point. `onPlotLayout` gets the area inside the axes. */
+export const PriceLine = memo(function PriceLine({ history, width, height, onPlotLayout }) {
   const theme = useTheme();
-  const rows = useMemo(() => buildChartRows(history), [history]);
-  const dayLabels = useMemo(() => buildDayLabels(rows), [rows]);
-  const [touchedIndex, setTouchedIndex] = useState(null);
-  const selectedRow = rows[rows[touchedIndex]?.nearestDayIndex];
+  const rows = buildChartRows(history);
+  const dayLabels = buildDayLabels(rows);
 
   function renderDot({ x, y, dataIndex }) {
     const dot = getDotAppearance(rows[dataIndex], history);
@@ -59,34 +51,24 @@ export const PriceLine = memo(function PriceLine({ history, width, height, isInt
   }
 
   return (
-    <>
-      <LineChart
-        {...getChartAppearance(theme, history.allTimeLow)}
-        accessibilityLabel={describeChart(history)}
-        width={width}
-        height={height}
-        data={rows}
-        xKey="dayIndex"
-        yDomain={calculatePriceDomain(history)}
-        legend={false}
-        connectNulls
-        showHorizontalGridLines
-        decimation={false}
-        renderDot={renderDot}
-        labelStrategy="skip"
-        labelMinGap={24}
-        formatXLabel={(dayIndex) => dayLabels[dayIndex]}
-        formatYLabel={formatAxisPrice}
-        selectedIndex={selectedRow?.dayIndex}
-        interaction={{
-          mode: isInteractive ? 'scrub' : 'none',
-          onSelect: ({ index }) => setTouchedIndex(index),
-          onDeselect: () => setTouchedIndex(null),
-        }}
-      />
-      {selectedRow && (
-        <ChartTooltip point={selectedRow} position={selectedRow.dayIndex / (rows.length - 1)} />
-      )}
-    </>
+    <LineChart
+      {...getChartAppearance(theme, history.allTimeLow)}
+      accessibilityLabel={describeChart(history)}
+      width={width}
+      height={height}
+      data={rows}
+      xKey="dayIndex"
+      yDomain={calculatePriceDomain(history)}
+      legend={false}
+      connectNulls
+      showHorizontalGridLines
+      decimation={false}
+      renderDot={renderDot}
+      labelStrategy="skip"
+      labelMinGap={24}
+      formatXLabel={(dayIndex) => dayLabels[dayIndex]}
+      formatYLabel={formatAxisPrice}
+      onLayoutDebug={({ rects }) => onPlotLayout(rects.find((rect) => rect.kind === 'plot'))}
+    />
   );
 });

@@ -5,7 +5,7 @@ import {
   fromKoreanTime,
 } from '@salgak/common/koreanTime';
 import { formatNumber, formatWon } from '@salgak/common/money';
-import { maxBy, minBy, range } from 'es-toolkit';
+import { keyBy, maxBy, range } from 'es-toolkit';
 import { priceStrings } from '../../constants/strings/prices';
 import { timeStrings } from '../../constants/strings/time';
 import { formatDay } from '../../utils/formatDay';
@@ -17,22 +17,18 @@ const MAX_MONTH_LABEL_SPAN = 366;
 const MIN_PRICE_SPAN_RATIO = 0.2;
 const PRICE_PADDING_RATIO = 0.08;
 
-/**
- * Returns a row for every day up to today, so that days without a price keep their width. Each row
- * also names the nearest day that has a price, which a touch selects.
- */
-export function buildChartRows({ points, to }) {
-  const daySpan = Math.max(countDaysBetween(points[0].day, to), MIN_DAY_SPAN);
-  const indexedPoints = points.map((point) => ({
-    ...point,
-    dayIndex: daySpan - countDaysBetween(point.day, to),
-  }));
+function calculateDaySpan({ points, to }) {
+  return Math.max(countDaysBetween(points[0].day, to), MIN_DAY_SPAN);
+}
+
+/** Returns a row for every day up to today, so that days without a price keep their width. */
+export function buildChartRows(history) {
+  const daySpan = calculateDaySpan(history);
+  const pointsByDay = keyBy(history.points, (point) => point.day);
 
   return range(daySpan + 1).map((dayIndex) => {
-    const nearest = minBy(indexedPoints, (point) => Math.abs(point.dayIndex - dayIndex));
-    const emptyDay = { dayIndex, day: addKoreanDays(to, dayIndex - daySpan), price: null };
-    const row = nearest.dayIndex === dayIndex ? nearest : emptyDay;
-    return { ...row, nearestDayIndex: nearest.dayIndex, nearestPrice: nearest.price };
+    const day = addKoreanDays(history.to, dayIndex - daySpan);
+    return { day, price: null, ...pointsByDay[day], dayIndex };
   });
 }
 
@@ -42,6 +38,18 @@ export function calculatePriceDomain({ points, allTimeLow }) {
   const paddedSpan = (highest - allTimeLow.price) * (1 + 2 * PRICE_PADDING_RATIO);
   const span = Math.max(paddedSpan, middle * MIN_PRICE_SPAN_RATIO);
   return [Math.max(0, middle - span / 2), middle + span / 2];
+}
+
+/** Adds to each point the `x` and `y` at which it is drawn in the rectangle `plot`. */
+export function projectPoints(history, plot) {
+  const daySpan = calculateDaySpan(history);
+  const [minPrice, maxPrice] = calculatePriceDomain(history);
+
+  return history.points.map((point) => ({
+    ...point,
+    x: plot.x + plot.width * (1 - countDaysBetween(point.day, history.to) / daySpan),
+    y: plot.y + (plot.height * (maxPrice - point.price)) / (maxPrice - minPrice),
+  }));
 }
 
 export function formatAxisPrice(price) {

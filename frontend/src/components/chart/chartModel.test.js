@@ -1,4 +1,4 @@
-import { buildChartRows, calculatePriceDomain, formatAxisPrice } from './chartModel';
+import { buildChartRows, calculatePriceDomain, formatAxisPrice, projectPoints } from './chartModel';
 
 const HISTORY = {
   to: '2027-01-20',
@@ -21,8 +21,12 @@ describe('chart model', () => {
     expect(rows[0].day).toBe('2027-01-13');
   });
 
-  it('snaps a touch between points to the nearest price', () => {
-    expect(buildChartRows(HISTORY)[6]).toMatchObject({ price: null, nearestDayIndex: 10 });
+  it('projects points onto the plot by date and price', () => {
+    const plot = { x: 50, y: 16, width: 190, height: 200 };
+    expect(projectPoints(HISTORY, plot)).toMatchObject([
+      { x: 50, y: 106 },
+      { x: 150, y: 126 },
+    ]);
   });
 
   it('draws a change of 2% over a tenth of the height', () => {

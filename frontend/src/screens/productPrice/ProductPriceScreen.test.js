@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { apiMock } from '../../../test/apiMock';
 import { pressByRole } from '../../../test/interactions';
 import { buildDetail, PRODUCT } from '../../../test/prices';
@@ -41,6 +42,15 @@ describe('ProductPriceScreen', () => {
     expect(screen.getByTestId('current-lowest')).toHaveTextContent(
       '현재 최저가확인 안 됨25년 12월 2일 기준 27,900원',
     );
+  });
+
+  it('names the date, mall and price nearest to a touch', async () => {
+    await renderProduct();
+    await screen.findByLabelText(/^가격 그래프/);
+
+    await act(async () => fireGestureHandler(getByGestureTestId('chart-pan'), [{ x: 100 }]));
+
+    expect(screen.getByText('25년 11월 22일 · 옥션 26,900원')).toBeOnTheScreen();
   });
 
   it('summarizes the chart for screen readers', async () => {
