@@ -13,13 +13,14 @@ export const apiClient = create({
 
 /** Every request doubles as a connectivity check: any response proves that the API is reachable. */
 async function sendRequest(config) {
+  const deadline = Date.now() + REQUEST_TIMEOUT_MS;
   try {
     const response = await apiClient.request(config);
     onlineManager.setOnline(true);
     return response.data;
   } catch (error) {
     if (isCancel(error) || !isAxiosError(error)) throw error;
-    const apiError = toApiError(error);
+    const apiError = toApiError(error, { isPastDeadline: Date.now() >= deadline });
     if (apiError.isOffline) onlineManager.setOnline(false);
     if (error.response) onlineManager.setOnline(true);
     throw apiError;

@@ -1,6 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
+import { AxiosError } from 'axios';
 import { apiMock } from '../../test/apiMock';
 import { api } from './apiClient';
+
+jest.useFakeTimers();
 
 describe('api', () => {
   it("rejects with the server's error details", async () => {
@@ -40,5 +43,14 @@ describe('api', () => {
 
     await expect(api.get('/deals')).rejects.toMatchObject({ code: 'timeout' });
     expect(onlineManager.isOnline()).toBe(true);
+  });
+
+  it('reports a network error after 15 seconds, as Android gives, as a timeout', async () => {
+    apiMock.onGet('/deals').reply(() => {
+      jest.advanceTimersByTime(15_000);
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    });
+
+    await expect(api.get('/deals')).rejects.toMatchObject({ code: 'timeout' });
   });
 });

@@ -13,7 +13,7 @@ export function createOfflineError() {
   return new ApiError({ code: 'offline', message: errorStrings.network });
 }
 
-export function toApiError({ response, code }) {
+export function toApiError({ response, code }, { isPastDeadline }) {
   if (response) {
     // A proxy in front of the API can respond with a body of its own.
     const details = response.data?.error?.message
@@ -21,7 +21,8 @@ export function toApiError({ response, code }) {
       : { code: 'unexpected', message: errorStrings.unexpected };
     return new ApiError({ ...details, status: response.status });
   }
-  return code === AxiosError.ETIMEDOUT
+  // React Native on Android reports a timeout as a plain network error.
+  return code === AxiosError.ETIMEDOUT || isPastDeadline
     ? new ApiError({ code: 'timeout', message: errorStrings.timeout })
     : createOfflineError();
 }

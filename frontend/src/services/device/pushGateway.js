@@ -23,8 +23,17 @@ function toPush(notification) {
 
 const toUnsubscribe = (subscription) => () => subscription.remove();
 
+/** Android lets the user switch the channel off while the app keeps its permission. */
+async function isChannelDisabled() {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(ANDROID_CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 async function getPermission() {
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === 'granted' && (await isChannelDisabled())) return 'denied';
+
   // Android 13 and later also report 'denied' before the first prompt.
   const isUnprompted =
     status === 'denied' && canAskAgain && !(await AsyncStorage.getItem(PROMPTED_KEY));

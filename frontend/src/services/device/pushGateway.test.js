@@ -5,11 +5,12 @@ import { createPushGateway } from './pushGateway';
 jest.mock('expo-device', () => ({ isDevice: true }));
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -33,6 +34,20 @@ describe('createPushGateway', () => {
     await createPushGateway().requestPermission();
 
     expect(await createPushGateway().getPermission()).toBe('denied');
+  });
+
+  itOnAndroid('reports a disabled channel as denied', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+    Notifications.getNotificationChannelAsync.mockResolvedValue({ importance: 2 });
+
+    expect(await createPushGateway().getPermission()).toBe('denied');
+  });
+
+  it('reports a grant as granted before the channel exists', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+    Notifications.getNotificationChannelAsync.mockResolvedValue(null);
+
+    expect(await createPushGateway().getPermission()).toBe('granted');
   });
 
   it('returns the native token with its platform', async () => {
