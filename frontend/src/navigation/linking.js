@@ -1,7 +1,19 @@
+import { getActionFromState, StackActions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+
+const STACKABLE_SCREENS = ['DealDetail', 'ProductPrice', 'TagResults', 'Calculator'];
+
+/** By default, a link to a second deal would replace the open one and inherit its state. */
+function buildLinkAction(state, config) {
+  const { name, params } = state.routes.at(-1);
+  return STACKABLE_SCREENS.includes(name)
+    ? StackActions.push(name, params)
+    : getActionFromState(state, config);
+}
 
 export const linking = {
   prefixes: [createURL('/')],
+  getActionFromState: buildLinkAction,
   config: {
     // Puts the tabs beneath a deep-linked screen, so that going back stays in the app.
     initialRouteName: 'Tabs',

@@ -2,6 +2,7 @@ import { getStateFromPath } from '@react-navigation/native';
 import { linking } from './linking';
 
 const parsePath = (path) => getStateFromPath(path, linking.config);
+const getAction = (path) => linking.getActionFromState(parsePath(path), linking.config);
 
 describe('linking', () => {
   it.each([
@@ -16,5 +17,16 @@ describe('linking', () => {
 
   it('has no link to the in-app browser', () => {
     expect(parsePath('/Browser?url=https://other.example')).toBeUndefined();
+  });
+
+  it('pushes a linked deal, so that an open deal stays beneath it', () => {
+    expect(getAction('/deals/deal-2')).toEqual({
+      type: 'PUSH',
+      payload: { name: 'DealDetail', params: { id: 'deal-2' } },
+    });
+  });
+
+  it('pops back to the tabs for a link to a tab', () => {
+    expect(getAction('/codes').payload).toMatchObject({ name: 'Tabs', pop: true });
   });
 });
