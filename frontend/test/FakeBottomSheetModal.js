@@ -1,6 +1,7 @@
+import { Portal } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
 
-/** Unlike the library's own mock, renders its children only while presented. */
+/** Unlike the library's own mock, renders its children only while presented, and in a portal. */
 export function FakeBottomSheetModal({ ref, onDismiss, children }) {
   const [isPresented, setIsPresented] = useState(false);
 
@@ -12,5 +13,5 @@ export function FakeBottomSheetModal({ ref, onDismiss, children }) {
     },
   }));
 
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }

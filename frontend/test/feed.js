@@ -10,7 +10,7 @@ export function renderFeed({
   getNewCount = () => 0,
 } = {}) {
   apiMock.onGet('/sources').reply(200, { items: sources });
-  apiMock.onGet('/malls').reply(200, { items: malls.map((name) => ({ name, dealCount: 1 })) });
+  apiMock.onGet('/malls').reply(200, { items: malls });
   apiMock.onGet('/products').reply(200, { items: products });
   apiMock.onGet('/deals/new-count').reply(({ params }) => [200, { count: getNewCount(params) }]);
   return renderScreen(FeedScreen);

@@ -21,6 +21,7 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
   BottomSheetModal: require('./FakeBottomSheetModal').FakeBottomSheetModal,
+  BottomSheetModalProvider: require('@gorhom/portal').PortalProvider,
 }));
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -12,6 +12,8 @@ const fonts = {
   bold: 'Pretendard-Bold',
 };
 
+export const MAX_FONT_SCALE = 2;
+
 const priceFont = { fontFamily: fonts.bold, fontVariant: ['tabular-nums'], letterSpacing: -0.5 };
 
 const typography = StyleSheet.create({

@@ -12,7 +12,7 @@ import {
 } from '../services/accountsApi';
 import { endSession, startSession } from '../services/session';
 import { updateCachedData } from '../services/userCache';
-import { clearCommentDrafts } from '../stores/commentEditorStore';
+import { clearDrafts } from '../stores/draftStore';
 import { getSession } from '../stores/sessionStore';
 import { showToast } from '../stores/toastStore';
 import { FORM_META } from './useMutationForm';
@@ -57,7 +57,7 @@ export function useChangePassword() {
 }
 
 async function finishSignOut(message) {
-  clearCommentDrafts();
+  clearDrafts();
   await endSession();
   showToast(message);
 }

@@ -99,7 +99,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     flexDirection: 'row',
     width: '100%',
     maxWidth: sizes.contentWidth - 2 * spacing.md,
-    height: sizes.tabBar,
+    minHeight: sizes.tabBar,
     padding: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.band,

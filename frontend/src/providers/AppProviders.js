@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,6 +7,7 @@ import { ServicesContext } from '../hooks/useServices';
 import { CrashScreen } from '../screens/crash/CrashScreen';
 import { queryClient } from '../services/queryClient';
 import { NavigationProvider } from './NavigationProvider';
+import { SheetProvider } from './SheetProvider';
 import { ThemeProvider } from './ThemeProvider';
 
 export function AppProviders({ services, children }) {
@@ -19,7 +19,7 @@ export function AppProviders({ services, children }) {
             <ServicesContext value={services}>
               <QueryClientProvider client={queryClient}>
                 <NavigationProvider>
-                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                  <SheetProvider>{children}</SheetProvider>
                 </NavigationProvider>
               </QueryClientProvider>
             </ServicesContext>

@@ -1,10 +1,7 @@
 import { create } from 'zustand';
 
-/**
- * `editor` is `{ dealId, comment }` while the editor is open, with no `comment` for a new one.
- * `drafts` holds unsent text by the id of the edited comment, or else of the deal.
- */
-export const useCommentEditorStore = create(() => ({ editor: null, drafts: {} }));
+/** `editor` is `{ dealId, comment }` while the editor is open, with no `comment` for a new one. */
+export const useCommentEditorStore = create(() => ({ editor: null }));
 
 export function openCommentEditor(dealId, comment) {
   useCommentEditorStore.setState({ editor: { dealId, comment } });
@@ -14,14 +11,6 @@ export function closeCommentEditor() {
   useCommentEditorStore.setState({ editor: null });
 }
 
-export function getCommentDraft(id) {
-  return useCommentEditorStore.getState().drafts[id];
-}
-
-export function saveCommentDraft(id, body) {
-  useCommentEditorStore.setState(({ drafts }) => ({ drafts: { ...drafts, [id]: body } }));
-}
-
-export function clearCommentDrafts() {
-  useCommentEditorStore.setState({ drafts: {} });
+export function buildCommentDraftId(dealId, comment) {
+  return `comment:${comment?.id ?? dealId}`;
 }

@@ -1,8 +1,6 @@
 import { formatWon } from '@salgak/common/money';
 import { dealStrings } from '../constants/strings/deals';
 
-export { formatDealPrice, formatShipping } from '@salgak/common/dealText';
-
 /** Returns "100ml당 164원", or null when `unitPrice` is null. */
 export function formatUnitPrice(unitPrice) {
   if (!unitPrice) return null;

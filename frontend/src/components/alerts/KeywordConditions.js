@@ -77,7 +77,7 @@ function ConditionFields(fieldProps) {
 }
 
 /** A keyword's excluded words and highest price as chips, with their fields on request. */
-export function KeywordConditions({ form, Input }) {
+export function KeywordConditions({ form }) {
   const styles = useStyles();
   const { errors } = useFormState({ control: form.control });
   const [isExpanded, setIsExpanded] = useState(false);
@@ -97,7 +97,7 @@ export function KeywordConditions({ form, Input }) {
         />
       </View>
       {showsFields && (
-        <ConditionFields control={form.control} Input={Input} onFocus={() => setIsExpanded(true)} />
+        <ConditionFields control={form.control} onFocus={() => setIsExpanded(true)} />
       )}
     </>
   );

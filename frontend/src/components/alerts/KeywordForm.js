@@ -11,13 +11,15 @@ import { KeyButton } from '../controls/KeyButton';
 import { KeywordConditions } from './KeywordConditions';
 import { KeywordPreview } from './KeywordPreview';
 
-/** Edits `keyword`, or adds a keyword if it has no `id`. `Input` is as on `TextField`. */
-export function KeywordForm({ keyword = {}, Input, onSaved }) {
+/** Edits `keyword`, or adds a keyword if it has no `id`. */
+export function KeywordForm({ keyword = {}, onSaved }) {
   const styles = useStyles();
   const saveKeyword = useSaveKeyword({ id: keyword.id, meta: FORM_META });
   const { form, submit, submitFromField } = useMutationForm({
     schema: keywordFormSchema,
     defaultValues: toKeywordFormValues(keyword),
+    // A saved keyword always opens with its saved values.
+    draftId: keyword.id ? undefined : `keyword:${keyword.text ?? ''}`,
     mutation: saveKeyword,
     errorField: 'text',
     onSuccess({ text }) {
@@ -33,7 +35,6 @@ export function KeywordForm({ keyword = {}, Input, onSaved }) {
         <FormField
           control={form.control}
           name="text"
-          Input={Input}
           isLabelHidden
           label={keywordStrings.label}
           placeholder={keywordStrings.placeholder}
@@ -50,7 +51,7 @@ export function KeywordForm({ keyword = {}, Input, onSaved }) {
           onPress={submit}
         />
       </View>
-      <KeywordConditions form={form} Input={Input} />
+      <KeywordConditions form={form} />
       <KeywordPreview control={form.control} />
     </View>
   );

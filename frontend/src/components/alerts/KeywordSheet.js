@@ -1,11 +1,9 @@
 import { keywordStrings } from '../../constants/strings/alerts';
-import { useServices } from '../../hooks/useServices';
 import { AppText } from '../base/AppText';
 import { Sheet } from '../overlays/Sheet';
 import { KeywordForm } from './KeywordForm';
 
 export function KeywordSheet({ keyword, isOpen, onClose }) {
-  const { SheetTextInput } = useServices();
   const title = keyword.id ? keywordStrings.editTitle : keywordStrings.subscribe;
 
   return (
@@ -13,7 +11,7 @@ export function KeywordSheet({ keyword, isOpen, onClose }) {
       <AppText variant="bodySmall" color="muted">
         {keywordStrings.matchingRule}
       </AppText>
-      <KeywordForm keyword={keyword} Input={SheetTextInput} onSaved={onClose} />
+      <KeywordForm keyword={keyword} onSaved={onClose} />
     </Sheet>
   );
 }

@@ -5,7 +5,6 @@ import { z } from 'zod';
 import { watchStrings } from '../../constants/strings/alerts';
 import { commonStrings } from '../../constants/strings/common';
 import { useMutationForm } from '../../hooks/useMutationForm';
-import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useSaveWatchTarget } from '../../hooks/useWatches';
 import { showToast } from '../../stores/toastStore';
@@ -34,7 +33,6 @@ function buildPresets({ currentLowest, lowestEver }) {
 
 function TargetForm({ product, baselinePrice, onSaved }) {
   const styles = useStyles();
-  const { SheetTextInput } = useServices();
   const saveTarget = useSaveWatchTarget(product.id);
   const { form, submit } = useMutationForm({
     schema: targetFormSchema,
@@ -55,7 +53,6 @@ function TargetForm({ product, baselinePrice, onSaved }) {
       <FormField
         control={form.control}
         name="baselinePrice"
-        Input={SheetTextInput}
         label={watchStrings.target}
         hint={watchStrings.targetHint}
         suffix={commonStrings.won}
@@ -75,12 +72,12 @@ function TargetForm({ product, baselinePrice, onSaved }) {
 
 /** Sets the target of the watch on `product`, and creates the watch if there is none. */
 export function WatchTargetSheet({ product, baselinePrice, isOpen, onClose }) {
-  const { imageUrl, category, name, currentLowest } = product;
+  const { name, currentLowest } = product;
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={watchStrings.targetTitle}>
       <ListRow
-        leading={<Picture uri={imageUrl} category={category} name={name} size={48} />}
+        leading={<Picture item={product} size={48} />}
         title={name}
         subtitle={
           currentLowest ? watchStrings.currentPrice(currentLowest) : watchStrings.noCurrentPrice

@@ -3,9 +3,9 @@ import { useTheme } from '../../hooks/useTheme';
 import { selectTile } from './tiles';
 
 /** Every drawing fits a 96 by 96 view box, stands on y = 76 and takes its colors as props. */
-export function CategoryTile({ category, name, size }) {
+export function CategoryTile({ item, size }) {
   const { tilePalettes, colors, isDark } = useTheme();
-  const { Drawing, hue } = selectTile(category, name);
+  const { Drawing, hue } = selectTile(item);
   const palette = tilePalettes[hue];
 
   return (

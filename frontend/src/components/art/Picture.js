@@ -6,10 +6,11 @@ import { CategoryTile } from './CategoryTile';
 
 const FADE_DURATION_MS = 150;
 
-/** A square product picture. When `uri` is missing or fails, draws a tile for `category` and `name`. */
-export function Picture({ uri, category, name, size = 84 }) {
+/** The square picture of a deal or product. When `item.imageUrl` is missing or fails, draws a tile. */
+export function Picture({ item, size }) {
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState(null);
+  const uri = item.imageUrl;
 
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
@@ -23,7 +24,7 @@ export function Picture({ uri, category, name, size = 84 }) {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <CategoryTile category={category} name={name} size={size} />
+        <CategoryTile item={item} size={size} />
       )}
     </View>
   );

@@ -29,77 +29,74 @@ const CATEGORY_TILES = {
   etc: { Drawing: GiftBox, hue: 'brown' },
 };
 
-// The largest categories have variants, or half of the feed would be one picture. The first match
-// wins, so a product's form ("주스") comes before its ingredient ("사과").
+const createVariant = (Drawing, hue, kinds) => ({ Drawing, hue, kinds: kinds.split(/\s+/) });
+
+// The largest categories have variants, or half of the feed would be one picture. `kinds` are the
+// server's product kind tags.
 const VARIANT_TILES = {
   food: [
-    {
-      ...CATEGORY_TILES.food,
-      pattern: /밥|라면|냉면|국수|짬뽕|만두|김치|찌개|[곰비계어자]탕|육수/,
-    },
-    { Drawing: Supplement, hue: 'teal', pattern: /비타민|유산균|오메가|영양제|루테인|콜라겐|홍삼/ },
-    { Drawing: Coffee, hue: 'brown', pattern: /커피|아메리카노|라떼|원두|카누|콜드브루/ },
-    { Drawing: Drinks, hue: 'blue', pattern: /생수|삼다수|샘물|탄산수|우유|두유/ },
-    {
-      Drawing: Snack,
-      hue: 'purple',
-      pattern: /과자|스낵|칩|쿠키|초코|젤리|시리얼|견과|아이스크림|새우깡/,
-    },
-    {
-      Drawing: Drinks,
-      hue: 'red',
-      pattern: /콜라|펩시|사이다|음료|주스|에이드|스파클링|ml.*\d[캔펫페병개입팩]/i,
-    },
-    {
-      Drawing: Fish,
-      hue: 'blue',
-      pattern: /고등어|갈치|연어|장어|굴비|오징어|새우|전복|참치|꽃게/,
-    },
-    {
-      Drawing: Meat,
-      hue: 'red',
-      pattern: /고기|한우|한돈|삼겹|목살|갈비|등심|스테이크|닭가슴살|소시지/,
-    },
-    {
-      Drawing: Produce,
-      hue: 'green',
-      pattern:
-        /과일|사과|복숭아|토마토|수박|참외|자두|귤|딸기|망고|키위|포도|블루베리|감자|고구마|양파|호박|옥수수/,
-    },
+    createVariant(RiceBowl, 'orange', '즉석밥 볶음밥 도시락 카레 라면 냉면 국수 만두 김치 소스'),
+    createVariant(Supplement, 'teal', '비타민 유산균 오메가3 루테인 홍삼 프로틴 영양제'),
+    createVariant(Coffee, 'brown', '커피 캡슐커피 커피믹스 차'),
+    createVariant(Drinks, 'blue', '생수 탄산수 이온음료 우유 두유 요거트'),
+    createVariant(
+      Drinks,
+      'red',
+      '콜라 사이다 탄산음료 에너지음료 주스 식혜 콤부차 아이스티 스무디 무알콜맥주 건강즙',
+    ),
+    createVariant(Snack, 'purple', '과자 초콜릿 젤리 사탕 아이스크림 빵 케이크 시리얼 견과류'),
+    createVariant(Fish, 'blue', '고등어 갈치 연어 장어 전복 새우 오징어 문어 꽃게 생선 조개 참치'),
+    createVariant(
+      Meat,
+      'red',
+      `돼지고기 삼겹살 소고기 한우 갈비 떡갈비 불고기 곱창 족발 스테이크 닭가슴살 닭고기 오리고기
+      소시지 햄 육포`,
+    ),
+    createVariant(
+      Produce,
+      'green',
+      `복숭아 사과 배 수박 참외 멜론 자두 포도 체리 키위 귤 오렌지 망고 바나나 파인애플 블루베리
+      딸기 아보카도 과일 토마토 옥수수 감자 고구마 호박 양파 마늘 당근 오이 버섯 채소`,
+    ),
   ],
   digital: [
-    { Drawing: Headphones, hue: 'indigo', pattern: /이어폰|헤드폰|헤드셋|에어팟|버즈/ },
-    {
-      Drawing: Appliances,
-      hue: 'teal',
-      pattern: /냉장고|세탁기|건조기|청소기|에어컨|선풍기|제습기|청정기|밥솥/,
-    },
-    { ...CATEGORY_TILES.digital, pattern: /노트북/ },
-    {
-      Drawing: Processor,
-      hue: 'indigo',
-      pattern: /그래픽카드|메인보드|라이젠|라데온|RTX|CPU|SSD|DDR\d/i,
-    },
+    createVariant(Devices, 'indigo', '노트북 태블릿 스마트폰'),
+    createVariant(Headphones, 'indigo', '이어폰 헤드폰 헤드셋'),
+    createVariant(Processor, 'indigo', '그래픽카드 메인보드 CPU 램 SSD HDD 메모리카드'),
+    createVariant(
+      Appliances,
+      'teal',
+      `냉장고 세탁기 건조기 청소기 로봇청소기 에어컨 선풍기 서큘레이터 제습기 가습기 공기청정기
+      식기세척기 전자레인지 에어프라이어 밥솥`,
+    ),
   ],
   fashion: [
-    {
-      Drawing: Sneaker,
-      hue: 'teal',
-      pattern: /운동화|러닝화|등산화|스니커즈|신발|슈즈|슬리퍼|샌들/,
-    },
-    { Drawing: Trousers, hue: 'indigo', pattern: /바지|팬츠|슬랙스/ },
+    createVariant(Sneaker, 'teal', '운동화 러닝화 등산화 샌들 슬리퍼 구두 부츠'),
+    createVariant(Trousers, 'indigo', '바지 반바지 청바지 슬랙스 레깅스'),
   ],
   home: [
-    {
-      Drawing: CleaningSupplies,
-      hue: 'green',
-      pattern: /세제|유연제|세정제|티슈|화장지|휴지|키친타[월올]/,
-    },
+    createVariant(
+      CleaningSupplies,
+      'green',
+      '물티슈 화장지 키친타월 세탁세제 섬유유연제 주방세제 세정제 청소용품 탈취제',
+    ),
   ],
 };
 
-/** Picks the `{ Drawing, hue }` for a product that has no picture. */
-export function selectTile(category, name = '') {
-  const variant = VARIANT_TILES[category]?.find(({ pattern }) => pattern.test(name));
-  return variant ?? CATEGORY_TILES[category] ?? CATEGORY_TILES.etc;
+/** A Korean compound ends in its head noun: "흙당근" is a 당근, and "주스용" is not a 주스. */
+function isKindOf(word, kind) {
+  return kind.length > 1 ? word.endsWith(kind) : word === kind;
+}
+
+/**
+ * Picks the `{ Drawing, hue }` for an item that has no picture. Only deals have `tags`; for other
+ * items, the last word of `name` that is a known kind decides.
+ */
+export function selectTile({ category, name, tags }) {
+  const variants = VARIANT_TILES[category] ?? [];
+  const findVariant = (word) =>
+    variants.find(({ kinds }) => kinds.some((kind) => isKindOf(word, kind)));
+  const words = tags ?? name.split(/[\s,()/+]+/);
+
+  return words.map(findVariant).findLast(Boolean) ?? CATEGORY_TILES[category] ?? CATEGORY_TILES.etc;
 }

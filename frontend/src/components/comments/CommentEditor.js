@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { commentSchema, MAX_COMMENT_LENGTH } from '@salgak/common/comments';
-import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { commentStrings } from '../../constants/strings/comments';
@@ -9,11 +8,7 @@ import { useSaveComment } from '../../hooks/useComments';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useMutationForm } from '../../hooks/useMutationForm';
 import { createThemedStyles } from '../../hooks/useTheme';
-import {
-  closeCommentEditor,
-  getCommentDraft,
-  saveCommentDraft,
-} from '../../stores/commentEditorStore';
+import { buildCommentDraftId, closeCommentEditor } from '../../stores/commentEditorStore';
 import { AppText } from '../base/AppText';
 import { FormField } from '../controls/FormField';
 import { IconButton } from '../controls/IconButton';
@@ -45,21 +40,17 @@ function EditorHeader({ title, length }) {
 /** Edits `comment`, or writes a new one. Unsent text is kept as a draft when the editor closes. */
 export function CommentEditor({ dealId, comment }) {
   const styles = useStyles();
-  const draftId = comment?.id ?? dealId;
   const saveComment = useSaveComment(dealId, comment?.id);
   const { form, submit } = useMutationForm({
     schema: commentSchema,
-    defaultValues: { body: getCommentDraft(draftId) || (comment?.body ?? '') },
+    defaultValues: { body: comment?.body ?? '' },
+    draftId: buildCommentDraftId(dealId, comment),
     mutation: saveComment,
     errorField: 'body',
-    onSuccess() {
-      closeCommentEditor();
-      saveCommentDraft(draftId, '');
-    },
+    onSuccess: closeCommentEditor,
   });
   const body = useWatch({ control: form.control, name: 'body' });
 
-  useEffect(() => saveCommentDraft(draftId, body), [draftId, body]);
   useFocusEffect(closeEditorOnBlur);
   useHardwareBack(true, closeCommentEditor);
 

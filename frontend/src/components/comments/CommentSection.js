@@ -4,7 +4,12 @@ import { useComments } from '../../hooks/useComments';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { getErrorMessage } from '../../services/apiError';
 import { runAsUser } from '../../services/signInPrompt';
-import { openCommentEditor, useCommentEditorStore } from '../../stores/commentEditorStore';
+import {
+  buildCommentDraftId,
+  openCommentEditor,
+  useCommentEditorStore,
+} from '../../stores/commentEditorStore';
+import { useDraftStore } from '../../stores/draftStore';
 import { appendCount } from '../../utils/joinText';
 import { getItems } from '../../utils/paging';
 import { AppText } from '../base/AppText';
@@ -18,7 +23,10 @@ import { CommentRow } from './CommentRow';
 /** Opens `CommentEditor`, which the screen keeps in its footer, above the keyboard. */
 function CommentBox({ dealId }) {
   const styles = useStyles();
-  const draft = useCommentEditorStore((state) => (state.editor ? '' : state.drafts[dealId]));
+  const isEditing = useCommentEditorStore((state) => state.editor !== null);
+  const draft = useDraftStore(({ drafts }) =>
+    isEditing ? null : drafts[buildCommentDraftId(dealId)],
+  );
 
   return (
     <Touchable
@@ -29,7 +37,7 @@ function CommentBox({ dealId }) {
     >
       <Icon name="chatbubble-outline" size={18} color="brand" />
       <AppText color={draft ? 'text' : 'muted'} numberOfLines={1} style={styles.boxText}>
-        {draft || commentStrings.placeholder}
+        {draft?.body ?? commentStrings.placeholder}
       </AppText>
     </Touchable>
   );

@@ -1,6 +1,8 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../base/AppText';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
 
   return (

@@ -3,6 +3,9 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from '../base/AppText';
 import { Touchable } from './Touchable';
 
+// Segments share one line, and their round corners would clip a label that wraps.
+const MAX_LABEL_SCALE = 1.4;
+
 /** `options` is a list of `{ value, label }`. `isOnCard` tints the track to stand out from a card. */
 export function SegmentedControl({ label, options, value, onChange, isOnCard, style }) {
   const styles = useStyles();
@@ -24,7 +27,12 @@ export function SegmentedControl({ label, options, value, onChange, isOnCard, st
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText variant="label" color={isSelected ? 'onPrimary' : 'muted'} align="center">
+              <AppText
+                variant="label"
+                color={isSelected ? 'onPrimary' : 'muted'}
+                align="center"
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
                 {option.label}
               </AppText>
             </View>

@@ -8,7 +8,7 @@ export function TextButton({ label, trailingIcon, color = 'brand', style, ...tou
 
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...touchableProps}>
-      <AppText variant="label" color={color}>
+      <AppText variant="label" color={color} style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
@@ -25,4 +25,5 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => ({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
   },
+  label: { flexShrink: 1 },
 }));

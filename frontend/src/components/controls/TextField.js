@@ -1,20 +1,21 @@
-import { useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../constants/theme';
+import { useServices } from '../../hooks/useServices';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { AppText } from '../base/AppText';
 import { FieldError } from './FieldError';
 
-/**
- * A text input with its label, and its error or hint beneath. `suffix` is a unit such as "원".
- * Inside a `Sheet`, pass the `SheetTextInput` service as `Input` so that the sheet avoids the keyboard.
- */
+/** True inside a `Sheet`, which avoids the keyboard only for the `SheetTextInput` service. */
+export const IsInSheetContext = createContext(false);
+
+/** A text input with its label, and its error or hint beneath. `suffix` is a unit such as "원". */
 export function TextField({
   label,
   isLabelHidden,
   error,
   hint,
   suffix,
-  Input = TextInput,
   style,
   onFocus,
   onBlur,
@@ -22,6 +23,8 @@ export function TextField({
 }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const { SheetTextInput } = useServices();
+  const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocus(event) {
@@ -46,6 +49,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.muted}
           cursorColor={colors.brand}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           onFocus={handleFocus}
           onBlur={handleBlur}

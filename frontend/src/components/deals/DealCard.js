@@ -29,7 +29,7 @@ function MallAndBadges({ deal, isEnded }) {
   );
 }
 
-function PriceLine({ texts, isEnded }) {
+function DealPrice({ texts, isEnded }) {
   const styles = useStyles();
   const { price, hasAmount, details } = texts;
 
@@ -87,19 +87,14 @@ export const DealCard = memo(function DealCard({ deal, onPress }) {
       }
     >
       <View style={isEnded && styles.endedPicture}>
-        <Picture
-          uri={deal.imageUrl}
-          category={deal.category}
-          name={deal.name}
-          size={isNarrow ? 68 : 84}
-        />
+        <Picture item={deal} size={isNarrow ? 68 : 84} />
       </View>
       <View style={styles.summary}>
         <MallAndBadges deal={deal} isEnded={isEnded} />
         <AppText variant="bodyStrong" color={isEnded ? 'muted' : 'text'} numberOfLines={2}>
           {deal.name}
         </AppText>
-        <PriceLine texts={texts} isEnded={isEnded} />
+        <DealPrice texts={texts} isEnded={isEnded} />
         {deal.tags.length > 0 && (
           <AppText variant="caption" color={isEnded ? 'muted' : 'brand'} numberOfLines={1}>
             {deal.tags.map(dealStrings.tag).join(' ')}

@@ -25,7 +25,7 @@ export function DealList({ feed, ...listProps }) {
   const listRef = useRef(null);
   const hasDeals = feed.query.data?.pages[0].items.length > 0;
 
-  const openDeal = useCallback(({ id }) => navigation.push('DealDetail', { id }), [navigation]);
+  const openDeal = useCallback(({ id }) => navigation.navigate('DealDetail', { id }), [navigation]);
   const renderItem = useCallback(
     ({ item }) => <DealCard deal={item} onPress={openDeal} />,
     [openDeal],

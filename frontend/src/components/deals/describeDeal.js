@@ -1,5 +1,6 @@
+import { formatDealPrice, formatShipping } from '@salgak/common/dealText';
 import { dealStrings } from '../../constants/strings/deals';
-import { formatDealPrice, formatShipping, formatUnitPrice } from '../../utils/formatPrice';
+import { formatUnitPrice } from '../../utils/formatPrice';
 import { joinWithCommas, joinWithDots } from '../../utils/joinText';
 
 const preventLineBreaks = (text) => text?.replaceAll(' ', '\u00A0');
@@ -11,7 +12,7 @@ export function formatSource({ source, crossPostCount }) {
 /** Returns the texts of a deal's card. Without a price, the price note takes the price's place. */
 export function describeDeal(deal, age) {
   const exactPrice = formatDealPrice(deal);
-  const price = exactPrice ?? deal.priceNote ?? dealStrings.unknownPrice;
+  const price = exactPrice ?? deal.priceNote ?? dealStrings.seePostForPrice;
   const details = [
     exactPrice && deal.priceNote,
     formatShipping(deal),

@@ -1,4 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
+import { uniqBy } from 'es-toolkit';
 import { useCallback, useImperativeHandle, useMemo, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { useActiveTabPress } from '../../hooks/useActiveTabPress';
@@ -10,6 +11,15 @@ import { QueryView } from '../states/QueryView';
 import { PagingFooter } from './PagingFooter';
 import { StaleDataBanner } from './StaleDataBanner';
 
+const getId = (item) => item.id;
+
+async function loadNextPage(query) {
+  if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
+  // FlatList reports its end only once, so a refetch in progress is awaited instead of skipped.
+  if (query.isFetching) await query.refetch({ cancelRefetch: false });
+  await query.fetchNextPage({ cancelRefetch: false });
+}
+
 /**
  * A screen's list, driven by a `useQuery` or `useInfiniteQuery` result. It handles paging,
  * pull-to-refresh, and the loading, error and offline states. `header`, `skeleton`, `empty` and
@@ -20,6 +30,7 @@ export function PagedList({
   query,
   items,
   renderItem,
+  keyExtractor = getId,
   header,
   skeleton,
   empty,
@@ -31,7 +42,11 @@ export function PagedList({
   const styles = useStyles();
   const contentStyle = useContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
-  const rows = useMemo(() => items ?? getItems(query.data), [items, query.data]);
+  // A row whose rank falls between two requests arrives on both pages.
+  const rows = useMemo(
+    () => uniqBy(items ?? getItems(query.data), keyExtractor),
+    [items, query.data, keyExtractor],
+  );
 
   const listRef = useRef(null);
   useImperativeHandle(ref, () => listRef.current);
@@ -44,16 +59,12 @@ export function PagedList({
     [renderItem, styles],
   );
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
-      query.fetchNextPage();
-  }
-
   return (
     <FlatList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
+      keyExtractor={keyExtractor}
       ListHeaderComponent={
         <>
           {header ? <View style={styles.header}>{header}</View> : null}
@@ -68,7 +79,7 @@ export function PagedList({
         </QueryView>
       }
       ListFooterComponent={<PagingFooter query={query}>{footer}</PagingFooter>}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={2}
       initialNumToRender={8}
       windowSize={11}

@@ -4,10 +4,13 @@ import { useEffect, useRef } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../../constants/strings/common';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { registerOpenSheet } from '../../stores/sheetStore';
 import { AppText } from '../base/AppText';
 import { IconButton } from '../controls/IconButton';
+import { IsInSheetContext } from '../controls/TextField';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
 /** Adapts the imperative `BottomSheetModal` to an `isOpen` prop. Returns props for the modal. */
@@ -43,6 +46,8 @@ export function Sheet({ isOpen, onClose, title, children }) {
   const isVisible = useIsFocused() && Boolean(isOpen);
   const modalProps = useModalControl(isVisible, onClose);
   useHardwareBack(isVisible, onClose);
+  useAnnouncement(isVisible && title);
+  useEffect(() => (isVisible ? registerOpenSheet() : undefined), [isVisible]);
 
   return (
     <BottomSheetModal
@@ -72,7 +77,7 @@ export function Sheet({ isOpen, onClose, title, children }) {
             </AppText>
             <IconButton icon="close" label={commonStrings.close} color="muted" onPress={onClose} />
           </View>
-          {children}
+          <IsInSheetContext value>{children}</IsInSheetContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -4,7 +4,6 @@ import { useController } from 'react-hook-form';
 import { reportStrings } from '../../constants/strings/reports';
 import { useMutationForm } from '../../hooks/useMutationForm';
 import { useCreateReport } from '../../hooks/useReports';
-import { useServices } from '../../hooks/useServices';
 import { showToast } from '../../stores/toastStore';
 import { toOptions } from '../../utils/toOptions';
 import { FieldError } from '../controls/FieldError';
@@ -16,11 +15,11 @@ import { Sheet } from '../overlays/Sheet';
 const REPORT_SCHEMAS = { deal: dealReportSchema, comment: commentReportSchema };
 
 function ReportForm({ kind, id, reasons, onSent }) {
-  const { SheetTextInput } = useServices();
   const createReport = useCreateReport({ kind, id });
   const { form, submit } = useMutationForm({
     schema: REPORT_SCHEMAS[kind],
     defaultValues: { reason: null, note: '' },
+    draftId: `report:${id}`,
     mutation: createReport,
     errorField: 'reason',
     onSuccess() {
@@ -42,7 +41,6 @@ function ReportForm({ kind, id, reasons, onSent }) {
       <FormField
         control={form.control}
         name="note"
-        Input={SheetTextInput}
         label={reportStrings.note}
         enterKeyHint="done"
       />

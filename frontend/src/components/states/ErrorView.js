@@ -1,5 +1,6 @@
 import { commonStrings } from '../../constants/strings/common';
 import { errorStrings } from '../../constants/strings/errors';
+import { browseFeedAction } from '../../navigation/browseFeedAction';
 import { getErrorMessage } from '../../services/apiError';
 import { StateView } from './StateView';
 
@@ -19,7 +20,14 @@ export function ErrorView({ error, onRetry }) {
     );
   }
   if (error.status === 404) {
-    return <StateView illustration="search" title={errorStrings.notFoundTitle} message={message} />;
+    return (
+      <StateView
+        illustration="search"
+        title={errorStrings.notFoundTitle}
+        message={message}
+        action={browseFeedAction}
+      />
+    );
   }
   return (
     <StateView

@@ -17,15 +17,16 @@ import { Touchable } from '../controls/Touchable';
 const DETAIL_SCREENS = { deal: 'DealDetail', product: 'ProductPrice' };
 
 function describePriceChange({ priceChange, savedPrice }) {
-  if (priceChange < 0) return wishStrings.cheaper(-priceChange);
-  if (priceChange > 0) return wishStrings.dearer(priceChange);
+  if (priceChange < 0) return wishStrings.priceDecrease(-priceChange);
+  if (priceChange > 0) return wishStrings.priceIncrease(priceChange);
   if (priceChange === 0) return wishStrings.unchanged;
   return savedPrice ? wishStrings.savedPrice(savedPrice) : null;
 }
 
 function CurrentPrice({ wish: { status, currentPrice } }) {
   if (status !== 'active') return <Badge label={wishStrings.statuses[status]} />;
-  if (currentPrice === null) return <AppText variant="label">{dealStrings.unknownPrice}</AppText>;
+  if (currentPrice === null)
+    return <AppText variant="label">{dealStrings.seePostForPrice}</AppText>;
   return <AppText variant="price">{formatDealPrice({ price: currentPrice })}</AppText>;
 }
 
@@ -36,7 +37,7 @@ function WishSummary({ wish }) {
 
   return (
     <>
-      <Picture uri={wish.imageUrl} category={wish.category} name={wish.name} size={64} />
+      <Picture item={wish} size={64} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong" color={nameColor} numberOfLines={2}>
           {wish.name}

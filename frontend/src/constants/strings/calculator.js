@@ -1,15 +1,15 @@
 export const calculatorStrings = {
+  linkHint: '용량이 다른 상품끼리 비교해 보세요',
   hint: '어느 쪽이 더 싼지 바로 계산해 드려요.',
   rowTitle: (number) => `상품 ${number}`,
   fields: { price: '가격', count: '수량', unitSize: '개당 용량' },
   unitLabel: '단위',
   units: { g: 'g', ml: 'ml', piece: '개' },
-  won: '원',
-  incomplete: '가격과 수량, 용량을 입력해 주세요',
+  incomplete: '빈칸을 채우면 바로 계산해요',
   cheapest: '가장 저렴',
   premium: (percent) => `${percent}% 더 비싸요`,
   mixedUnits: '단위가 같은 상품끼리만 비교해요.',
-  invalidNumber: '숫자로 입력해 주세요',
+  invalidNumber: '숫자로 입력해 주세요.',
   addRow: '상품 추가',
   removeRow: '삭제',
 };

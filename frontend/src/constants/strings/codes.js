@@ -3,7 +3,7 @@ export const codeStrings = {
   kindLabel: '할인코드 종류',
   kinds: { travel: '여행', overseas: '해외 쇼핑몰' },
   copy: '복사',
-  copied: (code) => `${code} 코드를 복사했어요`,
+  copied: (code) => `${code} 코드를 복사했어요.`,
   copyFailed: '복사하지 못했어요. 다시 시도해 주세요.',
   openSite: '사이트 열기',
   expiresToday: '오늘까지',

@@ -4,8 +4,6 @@ export const dealDetailStrings = {
   openPost: '원문에서 보기',
   posts: '커뮤니티 글',
   postedTitle: '올라온 제목',
-  comparePacks: '단가 계산기로 비교하기',
-  comparePacksHint: '용량이 다른 상품과 견줘 보세요',
   share: '공유하기',
   shareText: '글과 링크로',
   shareImage: '이미지로',

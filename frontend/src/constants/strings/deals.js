@@ -16,7 +16,7 @@ export const dealStrings = {
   unitLabels: { g: '100g당', ml: '100ml당', piece: '개당' },
   ended: '종료',
   used: USED_LABEL,
-  unknownPrice: '가격은 원문에서 확인',
+  seePostForPrice: '가격은 원문에서 확인',
   unknownShipping: '배송비 미확인',
   crossPosts: (sourceName, count) => `${sourceName} 외 ${count}곳`,
   upvotes: (count) => `추천 ${count}`,

@@ -5,7 +5,7 @@ export const errorStrings = {
   offlineWrite: '오프라인이에요. 연결된 뒤에 다시 시도해 주세요.',
   offlineTitle: '오프라인이에요',
   offlineMessage: '연결되면 알아서 다시 불러올게요.',
-  offlineBanner: '마지막으로 불러온 내용을 보여드려요.',
+  offlineBanner: '마지막으로 불러온 내용을 보여 드려요.',
   loadFailedTitle: '불러오지 못했어요',
   refreshFailedTitle: '새로 불러오지 못했어요',
   notFoundTitle: '찾을 수 없어요',

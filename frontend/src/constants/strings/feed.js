@@ -9,6 +9,7 @@ export const feedStrings = {
   emptyTitle: '아직 올라온 핫딜이 없어요',
   emptyMessage: '커뮤니티를 5분마다 확인하고 있어요.',
   refresh: '새로고침',
+  browse: '핫딜 둘러보기',
   browseAll: '전체 핫딜 보기',
   removeFilters: '필터 풀기',
   noMatchTitle: '조건에 맞는 핫딜이 없어요',

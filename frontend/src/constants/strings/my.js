@@ -5,6 +5,5 @@ export const myStrings = {
   guestMessage: '찜한 상품의 가격 변화를 보고,\n원하는 핫딜을 알림으로 받아요.',
   theme: '화면 테마',
   themes: { system: '기기 설정', light: '밝게', dark: '어둡게' },
-  calculatorHint: '용량이 다른 상품을 견줘 보세요',
   aboutHint: '저장하는 정보, 제휴 링크, 문의',
 };

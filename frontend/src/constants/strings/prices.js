@@ -1,3 +1,5 @@
+import { UNKNOWN_PRICE_LABEL } from '@salgak/common/dealText';
+
 export const priceStrings = {
   verdictTitles: { good: '지금 살 각!', fair: '보통이에요', wait: '조금 기다릴 각' },
   endedVerdictBasis: '종료된 핫딜이라 지금 살 수 있는 최저가로 판단했어요',
@@ -36,7 +38,7 @@ export const priceStrings = {
   olderOffers: '예전에 확인한 판매처',
   lowestSeller: '최저',
   unknownMall: '판매처 미확인',
-  unknownPrice: '가격 미확인',
+  unknownPrice: UNKNOWN_PRICE_LABEL,
   fromPost: (sourceName) => `${sourceName} 글 기준`,
   checkedAt: (time) => `${time} 확인`,
   priceWithShipping: (price, fee) => `${price} + 배송 ${fee}`,

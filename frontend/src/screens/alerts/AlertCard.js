@@ -47,7 +47,7 @@ export const AlertCard = memo(function AlertCard({ alert }) {
       contentStyle={styles.content}
       footer={<AlertFooter alert={alert} />}
     >
-      <Picture uri={alert.imageUrl} category={alert.category} name={alert.title} size={60} />
+      <Picture item={{ ...alert, name: alert.title }} size={60} />
       <View style={styles.texts}>
         <View style={styles.badges}>
           {alert.deferred && <Badge tone="brand" label={alertHistoryStrings.deferred} />}

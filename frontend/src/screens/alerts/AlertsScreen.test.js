@@ -70,6 +70,16 @@ describe('AlertsScreen', () => {
     expect(getRequestBodies('post', '/keywords')).toMatchObject([{ text: '에어팟' }]);
   });
 
+  it('keeps a typed keyword while another section is shown', async () => {
+    await renderAlerts();
+    await fillField('키워드', '에어팟');
+
+    await pressByRole('tab', '받은 알림');
+    await pressByRole('tab', '키워드');
+
+    expect(screen.getByLabelText('키워드')).toHaveDisplayValue('에어팟');
+  });
+
   it('keeps a keyword in its field while offline', async () => {
     await renderAlerts();
     await screen.findByText('기다리는 상품이 있나요?');

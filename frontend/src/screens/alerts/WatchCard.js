@@ -19,7 +19,7 @@ import { useRemoveWatch, useResetWatch } from '../../hooks/useWatches';
 function WatchedProduct({ product, baselinePrice }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { id, name, imageUrl, category, currentLowest } = product;
+  const { id, name, currentLowest } = product;
 
   return (
     <Touchable
@@ -27,7 +27,7 @@ function WatchedProduct({ product, baselinePrice }) {
       onPress={() => navigation.navigate('ProductPrice', { id })}
       style={styles.product}
     >
-      <Picture uri={imageUrl} category={category} name={name} size={60} />
+      <Picture item={product} size={60} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {name}

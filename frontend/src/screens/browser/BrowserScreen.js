@@ -1,5 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { StateView } from '../../components/states/StateView';
@@ -11,6 +12,17 @@ import { useServices } from '../../hooks/useServices';
 import { isWebUrl } from '../../utils/pageLinks';
 import { BrowserToolbar } from './BrowserToolbar';
 
+/** While `canGoBack`, the back button and the edge swipe go to the previous page. */
+function usePageHistory(canGoBack, goBack) {
+  const navigation = useNavigation();
+
+  useHardwareBack(useIsFocused() && canGoBack, goBack);
+  useEffect(() => {
+    // The stack's swipe starts at the same edge as the web view's, and would close the screen.
+    navigation.setOptions({ gestureEnabled: Platform.OS === 'ios' && !canGoBack });
+  }, [navigation, canGoBack]);
+}
+
 function WebPage({ header, url }) {
   const { PageViewer } = useServices();
   const viewerRef = useRef(null);
@@ -21,7 +33,7 @@ function WebPage({ header, url }) {
 
   const canGoBack = page.canGoBack && !hasFailed;
   const goBack = () => viewerRef.current.goBack();
-  useHardwareBack(useIsFocused() && canGoBack, goBack);
+  usePageHistory(canGoBack, goBack);
 
   // A viewer whose process has died cannot reload, so a retry mounts a new one at the last page.
   function retry() {

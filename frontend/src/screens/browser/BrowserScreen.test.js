@@ -3,6 +3,7 @@ import { useImperativeHandle } from 'react';
 import { Linking, View } from 'react-native';
 import { itOnAndroid, pressHardwareBack } from '../../../test/hardwareBack';
 import { renderScreen } from '../../../test/render';
+import { navigationRef } from '../../navigation/navigationRef';
 import { WebPageViewer } from '../../services/device/WebPageViewer';
 import { BrowserScreen } from './BrowserScreen';
 
@@ -65,6 +66,14 @@ describe('BrowserScreen', () => {
     await userEvent.press(screen.getByRole('button', { name: '다시 시도' }));
 
     expect(getWebView()).toHaveProp('source', { uri: 'https://shop.example/cart' });
+  });
+
+  it('leaves the edge swipe to the page once it has a history', async () => {
+    await renderBrowser();
+
+    await navigateTo('https://shop.example/cart');
+
+    expect(navigationRef.getCurrentOptions()).toMatchObject({ gestureEnabled: false });
   });
 
   itOnAndroid('goes back within the page on the back button', async () => {

@@ -7,14 +7,18 @@ import { IconButton } from '../../components/controls/IconButton';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { Card } from '../../components/layout/Card';
 import { calculatorStrings } from '../../constants/strings/calculator';
+import { commonStrings } from '../../constants/strings/common';
+import { useFontScale } from '../../hooks/useFontScale';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { RowResult } from './RowResult';
 
 const MAX_INPUT_LENGTH = 12;
+const MIN_FIELD_WIDTHS = { price: 120, count: 78, unitSize: 94 };
 const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: calculatorStrings.units[value] }));
 
 export function CalculatorRow({ control, index, result, onRemove }) {
   const styles = useStyles();
+  const fontScale = useFontScale();
   const { value: unit, onChange } = useController({ control, name: `rows.${index}.unit` }).field;
   const title = calculatorStrings.rowTitle(index + 1);
 
@@ -27,7 +31,7 @@ export function CalculatorRow({ control, index, result, onRemove }) {
       suffix={suffix}
       inputMode="decimal"
       maxLength={MAX_INPUT_LENGTH}
-      style={styles[name]}
+      style={[styles[name], { flexBasis: MIN_FIELD_WIDTHS[name] * fontScale }]}
     />
   );
 
@@ -62,7 +66,7 @@ export function CalculatorRow({ control, index, result, onRemove }) {
         )}
       </View>
       <View style={styles.fields}>
-        {renderField('price', calculatorStrings.won)}
+        {renderField('price', commonStrings.won)}
         {renderField('count', calculatorStrings.units.piece)}
         {unit !== 'piece' && renderField('unitSize', calculatorStrings.units[unit])}
       </View>
@@ -78,7 +82,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   units: { width: 150 },
   removeButton: { marginRight: -spacing.md },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  price: { flexGrow: 3, flexBasis: 120 },
-  count: { flexGrow: 1, flexBasis: 78 },
-  unitSize: { flexGrow: 2, flexBasis: 94 },
+  price: { flexGrow: 3 },
+  count: { flexGrow: 1 },
+  unitSize: { flexGrow: 2 },
 }));

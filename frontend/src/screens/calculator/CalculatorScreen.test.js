@@ -35,6 +35,6 @@ describe('CalculatorScreen', () => {
   it('explains text that is not a number', async () => {
     await renderScreen(CalculatorScreen);
     await userEvent.type(screen.getByLabelText('상품 1 가격'), '1.2.3');
-    expect(await screen.findByText('숫자로 입력해 주세요')).toBeVisible();
+    expect(await screen.findByText('숫자로 입력해 주세요.')).toBeVisible();
   });
 });

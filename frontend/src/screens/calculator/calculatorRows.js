@@ -29,7 +29,7 @@ export function createRow({ price = '', count = 1, unitSize = '', unit } = {}) {
   };
 }
 
-function priceRow({ price, count, unitSize, unit }) {
+function calculateRowPrice({ price, count, unitSize, unit }) {
   const input = { price: parseWon(price), count: parseAmount(count), unit };
   return { unit, price: calculateUnitPrice({ ...input, unitSize: parseAmount(unitSize) }) };
 }
@@ -39,7 +39,7 @@ function priceRow({ price, count, unitSize, unit }) {
  * the other rows of its `unit`: `isCheapest`, or else `premiumPercent` above the cheapest.
  */
 export function compareRows(rows) {
-  const unitPrices = rows.map(priceRow);
+  const unitPrices = rows.map(calculateRowPrice);
 
   return unitPrices.map(({ unit, price }) => {
     if (price === null) return null;

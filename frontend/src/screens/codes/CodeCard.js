@@ -6,11 +6,14 @@ import { Icon } from '../../components/base/Icon';
 import { TextButton } from '../../components/controls/TextButton';
 import { Card } from '../../components/layout/Card';
 import { codeStrings } from '../../constants/strings/codes';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { playHapticTick } from '../../services/haptics';
 import { showToast } from '../../stores/toastStore';
 import { formatDay, isToday } from '../../utils/formatDay';
+
+const SITE_LINK_WIDTH = 92;
 
 function CodeTicket({ code }) {
   const styles = useStyles();
@@ -46,6 +49,7 @@ function CodeDates({ code }) {
 
 export function CodeCard({ code }) {
   const styles = useStyles();
+  const fontScale = useFontScale();
   const openLink = useOpenLink();
   const siteAction = code.siteUrl && {
     label: codeStrings.openSite,
@@ -67,7 +71,7 @@ export function CodeCard({ code }) {
         onPress={code.valid ? copyCode : undefined}
         contentStyle={styles.content}
       >
-        <View style={styles.siteLine}>
+        <View style={[styles.siteLine, { marginRight: SITE_LINK_WIDTH * fontScale }]}>
           <AppText variant="label" color="muted">
             {code.site}
           </AppText>
@@ -94,7 +98,7 @@ export function CodeCard({ code }) {
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   content: { gap: spacing.xs },
-  siteLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, width: '62%' },
+  siteLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   siteLink: { position: 'absolute', top: spacing.xs, right: spacing.lg },
   ticket: {
     flexDirection: 'row',

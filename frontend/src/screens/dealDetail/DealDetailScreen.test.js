@@ -21,6 +21,15 @@ describe('DealDetailScreen', () => {
     );
   });
 
+  it('offers the feed when the deal is not found', async () => {
+    apiMock.onGet('/deals/deal-1').reply(404);
+    await renderScreen(DealDetailScreen, { params: { id: 'deal-1' } });
+
+    await pressByRole('button', '핫딜 둘러보기');
+
+    expect(getCurrentRoute()).toEqual({ name: 'Tabs', params: { screen: 'Feed' } });
+  });
+
   it('keeps the title as it was posted', async () => {
     await renderDetail();
     expect(screen.getByText(/\[G마켓\] 코카콜라 제로 355ml 48캔 \(27,900원\/무료\)/)).toBeVisible();

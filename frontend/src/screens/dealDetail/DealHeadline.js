@@ -20,7 +20,7 @@ export function DealHeadline({ deal, age, pictureSize = 88 }) {
 
   return (
     <View style={styles.headline}>
-      <Picture uri={deal.imageUrl} category={deal.category} name={deal.name} size={pictureSize} />
+      <Picture item={deal} size={pictureSize} />
       <View style={styles.texts}>
         <View style={styles.topLine}>
           <AppText variant="captionStrong" color="muted" style={styles.mall}>

@@ -33,7 +33,7 @@ export function DealSummary({ deal }) {
             key={tag}
             variant="tag"
             label={dealStrings.tag(tag)}
-            onPress={() => navigation.push('TagResults', { tag })}
+            onPress={() => navigation.navigate('TagResults', { tag })}
           />
         ))}
         <TextButton

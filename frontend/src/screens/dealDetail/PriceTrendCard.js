@@ -12,7 +12,7 @@ import { createThemedStyles } from '../../hooks/useTheme';
 export function PriceTrendCard({ product }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const openProduct = () => navigation.push('ProductPrice', { id: product.id });
+  const openProduct = () => navigation.navigate('ProductPrice', { id: product.id });
 
   return (
     <Card contentStyle={styles.content}>
@@ -26,7 +26,7 @@ export function PriceTrendCard({ product }) {
           {priceStrings.yearTrend}
         </AppText>
         {product.lowestEver !== null && (
-          <AppText variant="captionStrong" color="low">
+          <AppText variant="captionStrong" color="low" align="right" style={styles.allTimeLow}>
             {`${priceStrings.allTimeLow} ${formatWon(product.lowestEver)}`}
           </AppText>
         )}
@@ -48,5 +48,6 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => ({
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  allTimeLow: { flexShrink: 1 },
 }));

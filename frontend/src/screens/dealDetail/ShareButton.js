@@ -1,10 +1,11 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { KeyButton } from '../../components/controls/KeyButton';
 import { Sheet } from '../../components/overlays/Sheet';
 import { dealDetailStrings } from '../../constants/strings/dealDetail';
 import { useServices } from '../../hooks/useServices';
+import { useSheet } from '../../hooks/useSheet';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { showToast } from '../../stores/toastStore';
 import { buildShareText } from './buildShareText';
@@ -14,15 +15,14 @@ export function ShareButton({ deal, verdict }) {
   const styles = useStyles();
   const { shareSheet } = useServices();
   const cardRef = useRef(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const [sheetProps, openSheet] = useSheet();
   // A verdict on another seller's price would mislead beside this deal's price.
   const dealVerdict = verdict?.basis === 'deal' ? verdict : null;
 
-  const closeSheet = () => setIsOpen(false);
   const showFailure = () => showToast(dealDetailStrings.shareFailed);
-  const shareImage = () => shareSheet.shareView(cardRef).then(closeSheet, showFailure);
+  const shareImage = () => shareSheet.shareView(cardRef).then(sheetProps.onClose, showFailure);
   const shareText = () =>
-    shareSheet.shareText(buildShareText(deal, dealVerdict)).then(closeSheet, showFailure);
+    shareSheet.shareText(buildShareText(deal, dealVerdict)).then(sheetProps.onClose, showFailure);
 
   return (
     <>
@@ -30,9 +30,9 @@ export function ShareButton({ deal, verdict }) {
         icon="share-outline"
         label={dealDetailStrings.share}
         color="onBand"
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
-      <Sheet isOpen={isOpen} onClose={closeSheet} title={dealDetailStrings.share}>
+      <Sheet {...sheetProps} title={dealDetailStrings.share}>
         <ShareCard ref={cardRef} deal={deal} verdict={dealVerdict} />
         <View style={styles.buttons}>
           <KeyButton

@@ -37,6 +37,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   card: { gap: spacing.md, padding: spacing.md },
   signature: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.sm,

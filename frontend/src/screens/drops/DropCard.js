@@ -8,8 +8,11 @@ import { LowBadge } from '../../components/deals/DealBadges';
 import { Card } from '../../components/layout/Card';
 import { dealStrings } from '../../constants/strings/deals';
 import { dropStrings } from '../../constants/strings/drops';
+import { useFontScale } from '../../hooks/useFontScale';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { joinWithCommas } from '../../utils/joinText';
+
+const MIN_TEXT_WIDTH = 90;
 
 // A drop of 10,000 won can be under 1%, which must not read as 0%.
 const formatPercent = (percent) => `${percent < 1 ? percent : Math.round(percent)}%`;
@@ -17,6 +20,7 @@ const formatPercent = (percent) => `${percent < 1 ? percent : Math.round(percent
 export const DropCard = memo(function DropCard({ drop }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const fontScale = useFontScale();
   const { product } = drop;
   const oldPrice = formatWon(drop.oldPrice);
   const newPrice = formatWon(drop.newPrice);
@@ -34,8 +38,8 @@ export const DropCard = memo(function DropCard({ drop }) {
       onPress={() => navigation.navigate('ProductPrice', { id: product.id })}
       contentStyle={styles.content}
     >
-      <Picture uri={product.imageUrl} category={product.category} name={product.name} size={68} />
-      <View style={styles.texts}>
+      <Picture item={product} size={68} />
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {product.name}
         </AppText>
@@ -58,12 +62,14 @@ export const DropCard = memo(function DropCard({ drop }) {
 const useStyles = createThemedStyles(({ spacing }) => ({
   content: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
     paddingRight: spacing.lg,
   },
-  texts: { flex: 1, gap: 1 },
+  texts: { flexGrow: 1, gap: 1 },
   oldPrice: { textDecorationLine: 'line-through' },
   priceLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 }));

@@ -6,12 +6,13 @@ import { StateView } from '../../components/states/StateView';
 import { dropStrings } from '../../constants/strings/drops';
 import { screenTitles } from '../../constants/strings/navigation';
 import { useDrops } from '../../hooks/usePrices';
+import { browseFeedAction } from '../../navigation/browseFeedAction';
 import { DropCard } from './DropCard';
 
 const renderDrop = ({ item }) => <DropCard drop={item} />;
 const getDropKey = (drop) => drop.product.id;
 
-export function DropsScreen({ navigation }) {
+export function DropsScreen() {
   const query = useDrops();
   const total = query.data?.pages[0].total;
   const subtitle = total ? dropStrings.total(formatNumber(total)) : dropStrings.subtitle;
@@ -27,7 +28,7 @@ export function DropsScreen({ navigation }) {
             illustration="chart"
             title={dropStrings.emptyTitle}
             message={dropStrings.emptyMessage}
-            action={{ label: dropStrings.emptyAction, onPress: () => navigation.navigate('Feed') }}
+            action={browseFeedAction}
           />
         }
       />

@@ -1,10 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { buildDeals, buildFeedPage } from '../../../test/deals';
 import { getLastFeedParams, renderFeed } from '../../../test/feed';
 import { pressByRole } from '../../../test/interactions';
 import { getCurrentRoute } from '../../../test/render';
+import { createDeferredReply } from '../../../test/requests';
 import { queryClient } from '../../services/queryClient';
 import { useFeedCacheStore } from '../../stores/feedCacheStore';
 
@@ -39,6 +40,37 @@ describe('FeedScreen', () => {
     await fireEventAsync(screen.getByTestId('deal-list'), 'endReached');
 
     expect(getLastFeedParams()).toMatchObject({ cursor: 'next', limit: 30 });
+  });
+
+  it('shows a deal once when two pages contain it', async () => {
+    apiMock.onGet('/deals').replyOnce(200, buildFeedPage(buildDeals(0, 2), { nextCursor: 'next' }));
+    apiMock.onGet('/deals').reply(200, buildFeedPage(buildDeals(1, 3)));
+    await renderFeed();
+    await screen.findByText('핫딜 0');
+
+    await fireEventAsync(screen.getByTestId('deal-list'), 'endReached');
+    await screen.findByText('핫딜 2');
+
+    expect(screen.getAllByText('핫딜 1')).toHaveLength(1);
+  });
+
+  it('loads the next page when the end is reached during a refetch', async () => {
+    const firstPage = buildFeedPage(buildDeals(0, 2), { nextCursor: 'next' });
+    const secondPage = buildFeedPage(buildDeals(2, 4));
+    apiMock.onGet('/deals').reply(({ params }) => [200, params.cursor ? secondPage : firstPage]);
+    await renderFeed();
+    await screen.findByText('핫딜 0');
+    const refetch = createDeferredReply();
+    apiMock
+      .onGet('/deals')
+      .reply(({ params }) => (params.cursor ? [200, secondPage] : refetch.reply()));
+    queryClient.invalidateQueries();
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    fireEvent(screen.getByTestId('deal-list'), 'endReached');
+    refetch.respond(200, firstPage);
+
+    expect(await screen.findByText('핫딜 3')).toBeOnTheScreen();
   });
 
   it('names the delayed sources', async () => {

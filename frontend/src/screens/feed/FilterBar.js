@@ -1,10 +1,10 @@
 import { CATEGORIES } from '@salgak/common/deals';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../components/controls/Chip';
 import { ContentColumn } from '../../components/layout/ContentColumn';
 import { dealStrings } from '../../constants/strings/deals';
 import { filterStrings } from '../../constants/strings/feed';
+import { useSheet } from '../../hooks/useSheet';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { setFeedFilters, useFeedFilterStore } from '../../stores/feedFilterStore';
 import { joinWithCommas } from '../../utils/joinText';
@@ -14,7 +14,7 @@ import { MallSheet } from './MallSheet';
 export function FilterBar() {
   const styles = useStyles();
   const filters = useFeedFilterStore();
-  const [isMallSheetOpen, setIsMallSheetOpen] = useState(false);
+  const [sheetProps, openSheet] = useSheet();
   const mallSummary = filterStrings.selectedMalls(filters.malls);
 
   return (
@@ -25,7 +25,7 @@ export function FilterBar() {
           aria-label={joinWithCommas([filterStrings.mallSheetTitle, mallSummary])}
           trailingIcon="chevron-down"
           isSelected={filters.malls.length > 0}
-          onPress={() => setIsMallSheetOpen(true)}
+          onPress={openSheet}
         />
         <View role="radiogroup" aria-label={filterStrings.category} style={styles.categories}>
           {[null, ...CATEGORIES].map((category) => (
@@ -39,7 +39,7 @@ export function FilterBar() {
           ))}
         </View>
       </ChipRow>
-      <MallSheet isOpen={isMallSheetOpen} onClose={() => setIsMallSheetOpen(false)} />
+      <MallSheet {...sheetProps} />
     </ContentColumn>
   );
 }

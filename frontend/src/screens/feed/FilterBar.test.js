@@ -6,7 +6,13 @@ import { getLastFeedParams, renderFeed } from '../../../test/feed';
 import { itOnAndroid, pressHardwareBack } from '../../../test/hardwareBack';
 import { pressByRole } from '../../../test/interactions';
 
-const MALLS = ['쿠팡', 'G마켓', ...range(20).map((index) => `상점 ${index}`), '아이허브'];
+const MALLS = [
+  { name: '쿠팡', dealCount: 9 },
+  { name: 'G마켓', dealCount: 2 },
+  { name: '쿠팡팡', dealCount: 1 },
+  ...range(20).map((index) => ({ name: `상점 ${index}`, dealCount: 1 })),
+  { name: '아이허브', dealCount: 1 },
+];
 
 jest.useFakeTimers();
 
@@ -46,6 +52,13 @@ describe('feed filters', () => {
     await userEvent.type(input, '아이ㅎ');
 
     expect(screen.getByRole('checkbox', { name: '아이허브' })).toBeOnTheScreen();
+  });
+
+  it('keeps a mall name that one deal uses out of the first view', async () => {
+    await pressByRole('button', '쇼핑몰 선택');
+    await screen.findByText('쿠팡');
+
+    expect(screen.queryByText('쿠팡팡')).toBeNull();
   });
 
   it('offers to remove filters that match nothing', async () => {

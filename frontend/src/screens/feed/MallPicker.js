@@ -1,6 +1,6 @@
 import { MAX_SELECTED_MALLS } from '@salgak/common/deals';
 import { normalizeSearchText } from '@salgak/common/search';
-import { union, xor } from 'es-toolkit';
+import { difference, intersection, union, xor } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/base/AppText';
@@ -8,7 +8,6 @@ import { Chip } from '../../components/controls/Chip';
 import { TextButton } from '../../components/controls/TextButton';
 import { TextField } from '../../components/controls/TextField';
 import { filterStrings } from '../../constants/strings/feed';
-import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { showToast } from '../../stores/toastStore';
 import { dropIncompleteSyllable } from '../../utils/searchText';
@@ -20,17 +19,23 @@ function filterNames(names, text) {
   return names.filter((name) => normalizeSearchText(name).includes(term));
 }
 
-/** Shows the first of `names` and all of `selectedNames`; the rest are behind search and "more". */
-export function MallPicker({ names, selectedNames, onChange }) {
+/** A name that only one deal uses is often a typo, so a long list keeps it out of its first view. */
+function listRareNames(malls) {
+  if (malls.length <= COLLAPSED_MALL_COUNT) return [];
+  return malls.filter((mall) => mall.dealCount === 1).map((mall) => mall.name);
+}
+
+/** Shows the first of `malls` and all of `selectedNames`; the rest are behind search and "more". */
+export function MallPicker({ malls, selectedNames, onChange }) {
   const styles = useStyles();
-  const { SheetTextInput } = useServices();
   const [text, setText] = useState('');
   const [isExpanded, setIsExpanded] = useState(false);
 
+  const names = malls.map((mall) => mall.name);
   const matchingNames = filterNames(union(names, selectedNames), text);
-  const visibleNames = matchingNames.filter(
-    (name, index) => isExpanded || index < COLLAPSED_MALL_COUNT || selectedNames.includes(name),
-  );
+  const preferredNames = text ? matchingNames : difference(matchingNames, listRareNames(malls));
+  const collapsedNames = [...preferredNames.slice(0, COLLAPSED_MALL_COUNT), ...selectedNames];
+  const visibleNames = isExpanded ? matchingNames : intersection(matchingNames, collapsedNames);
   const hiddenCount = matchingNames.length - visibleNames.length;
 
   function toggleMall(name) {
@@ -42,7 +47,6 @@ export function MallPicker({ names, selectedNames, onChange }) {
   return (
     <>
       <TextField
-        Input={SheetTextInput}
         label={filterStrings.findMall}
         isLabelHidden
         placeholder={filterStrings.findMall}

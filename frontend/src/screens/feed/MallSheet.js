@@ -26,11 +26,7 @@ function MallSheetContent({ onClose }) {
     <>
       <QueryView query={mallsQuery} skeleton={SKELETON}>
         {(malls) => (
-          <MallPicker
-            names={malls.map((mall) => mall.name)}
-            selectedNames={selectedNames}
-            onChange={selectMalls}
-          />
+          <MallPicker malls={malls} selectedNames={selectedNames} onChange={selectMalls} />
         )}
       </QueryView>
       <View style={styles.buttons}>

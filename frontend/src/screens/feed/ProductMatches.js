@@ -26,14 +26,7 @@ export function ProductMatches({ products }) {
       {products.map((product) => (
         <ListRow
           key={product.id}
-          leading={
-            <Picture
-              uri={product.imageUrl}
-              category={product.category}
-              name={product.name}
-              size={44}
-            />
-          }
+          leading={<Picture item={product} size={44} />}
           title={product.name}
           subtitle={describePrices(product)}
           onPress={() => navigation.navigate('ProductPrice', { id: product.id })}

@@ -6,6 +6,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { TextButton } from '../../components/controls/TextButton';
 import { commonStrings } from '../../constants/strings/common';
 import { searchStrings } from '../../constants/strings/search';
+import { MAX_FONT_SCALE } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 
 export function SearchBar({ search }) {
@@ -31,6 +32,7 @@ export function SearchBar({ search }) {
           }
           placeholderTextColor={colors.onBand}
           selectionColor={colors.accent}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           enterKeyHint="search"
           autoCapitalize="none"

@@ -8,7 +8,7 @@ import { containsLink, dropIncompleteSyllable, toSearchQuery } from '../../utils
 
 const DEBOUNCE_MS = 400;
 
-function rememberQuery(query) {
+function saveRecentQuery(query) {
   if (query && !containsLink(query)) addRecentSearch(query);
 }
 
@@ -26,7 +26,10 @@ export function useSearch() {
   useEffect(() => setQueryDebounced.cancel, [setQueryDebounced]);
 
   // Opening a result shows that the search was useful, even if it was never submitted.
-  useEffect(() => navigation.addListener('blur', () => rememberQuery(query)), [navigation, query]);
+  useEffect(
+    () => navigation.addListener('blur', () => saveRecentQuery(query)),
+    [navigation, query],
+  );
 
   function changeText(nextText) {
     setText(nextText);
@@ -40,7 +43,7 @@ export function useSearch() {
   }
 
   function submit(submittedText) {
-    rememberQuery(toSearchQuery(submittedText));
+    saveRecentQuery(toSearchQuery(submittedText));
     applyText(submittedText);
     Keyboard.dismiss();
   }

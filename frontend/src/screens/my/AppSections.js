@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { ListRow } from '../../components/layout/ListRow';
 import { Section } from '../../components/layout/Section';
+import { CalculatorLinkRow } from '../../components/prices/CalculatorLinkRow';
 import { myStrings } from '../../constants/strings/my';
 import { screenTitles } from '../../constants/strings/navigation';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -19,12 +20,7 @@ export function AppSections() {
   return (
     <>
       <Section>
-        <ListRow
-          icon="calculator-outline"
-          title={screenTitles.calculator}
-          subtitle={myStrings.calculatorHint}
-          onPress={() => navigation.navigate('Calculator')}
-        />
+        <CalculatorLinkRow />
         <ListRow
           icon="information-circle-outline"
           title={screenTitles.about}

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { fillField, pressByRole } from '../../../test/interactions';
 import { renderScreen } from '../../../test/render';
@@ -34,7 +34,8 @@ async function renderMy(wishes = []) {
 
 async function pressAndConfirm(name) {
   await pressByRole('button', name);
-  await userEvent.press(screen.getAllByRole('button', { name })[1]);
+  // The row is now hidden behind the sheet, whose button has the same name.
+  await pressByRole('button', name);
 }
 
 describe('MyScreen', () => {

@@ -6,10 +6,8 @@ import { accountStrings } from '../../constants/strings/account';
 import { commonStrings } from '../../constants/strings/common';
 import { useUpdateProfile } from '../../hooks/useAccount';
 import { useMutationForm } from '../../hooks/useMutationForm';
-import { useServices } from '../../hooks/useServices';
 
 function NicknameForm({ nickname, onSaved }) {
-  const { SheetTextInput } = useServices();
   const updateProfile = useUpdateProfile();
   const { form, submit, submitFromField } = useMutationForm({
     schema: profileSchema,
@@ -24,7 +22,6 @@ function NicknameForm({ nickname, onSaved }) {
       <FormField
         control={form.control}
         name="nickname"
-        Input={SheetTextInput}
         label={accountStrings.nickname}
         hint={accountStrings.nicknameHint}
         autoCapitalize="none"

@@ -4,16 +4,20 @@ import { Picture } from '../../components/art/Picture';
 import { AppText } from '../../components/base/AppText';
 import { Card } from '../../components/layout/Card';
 import { priceStrings } from '../../constants/strings/prices';
+import { useFontScale } from '../../hooks/useFontScale';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { formatDay } from '../../utils/formatDay';
 import { formatUnitPrice } from '../../utils/formatPrice';
 import { joinWithDots } from '../../utils/joinText';
 
+const MIN_TILE_WIDTH = 136;
+
 function PriceTile({ testID, label, price, placeholder, note, isLow }) {
   const styles = useStyles();
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
 
   return (
-    <View accessible testID={testID} style={[styles.tile, isLow && styles.lowTile]}>
+    <View accessible testID={testID} style={[styles.tile, isLow && styles.lowTile, { flexBasis }]}>
       <AppText variant="caption" color={isLow ? 'low' : 'muted'}>
         {label}
       </AppText>
@@ -40,7 +44,7 @@ export function ProductSummary({ product }) {
   return (
     <Card contentStyle={styles.content}>
       <View style={styles.nameLine}>
-        <Picture uri={product.imageUrl} category={product.category} name={product.name} size={48} />
+        <Picture item={product} size={48} />
         <AppText role="heading" aria-level={2} variant="subtitle" style={styles.name}>
           {product.name}
         </AppText>
@@ -73,7 +77,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: 136,
+    flexShrink: 1,
     padding: spacing.md,
     borderRadius: radii.md,
     backgroundColor: colors.strip,

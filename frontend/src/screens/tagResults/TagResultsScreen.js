@@ -3,13 +3,13 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { StateView } from '../../components/states/StateView';
 import { dealStrings } from '../../constants/strings/deals';
-import { feedStrings, tagStrings } from '../../constants/strings/feed';
+import { tagStrings } from '../../constants/strings/feed';
 import { useFeed } from '../../hooks/useFeed';
+import { browseFeedAction } from '../../navigation/browseFeedAction';
 
-export function TagResultsScreen({ navigation, route }) {
+export function TagResultsScreen({ route }) {
   const { tag } = route.params;
   const feed = useFeed({ tag });
-  const openFeed = () => navigation.popTo('Tabs', { screen: 'Feed' });
 
   return (
     <Screen header={<StackHeader title={dealStrings.tag(tag)} />}>
@@ -19,7 +19,7 @@ export function TagResultsScreen({ navigation, route }) {
           <StateView
             title={tagStrings.emptyTitle}
             message={tagStrings.emptyMessage}
-            action={{ label: feedStrings.browseAll, onPress: openFeed }}
+            action={browseFeedAction}
           />
         }
       />

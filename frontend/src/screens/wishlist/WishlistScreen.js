@@ -8,6 +8,7 @@ import { WishRow } from '../../components/wishes/WishRow';
 import { screenTitles } from '../../constants/strings/navigation';
 import { wishStrings } from '../../constants/strings/wishes';
 import { useWishes } from '../../hooks/useWishes';
+import { browseFeedAction } from '../../navigation/browseFeedAction';
 import { appendCount } from '../../utils/joinText';
 
 const renderWish = ({ item }) => (
@@ -16,7 +17,7 @@ const renderWish = ({ item }) => (
   </Section>
 );
 
-export function WishlistScreen({ navigation }) {
+export function WishlistScreen() {
   const query = useWishes();
   const title = appendCount(screenTitles.wishlist, query.data?.pages[0].total);
 
@@ -31,10 +32,7 @@ export function WishlistScreen({ navigation }) {
               illustration="heart"
               title={wishStrings.emptyTitle}
               message={wishStrings.emptyMessage}
-              action={{
-                label: wishStrings.emptyAction,
-                onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
-              }}
+              action={browseFeedAction}
             />
           }
         />
