@@ -47,6 +47,15 @@ describe('rematchDeals', () => {
     assert.deepEqual(actual, [deals[0].productId, deals[0].productId, null]);
   });
 
+  it('does not let an unlinked deal displace a linked one', async () => {
+    const linked = ['가람솔 젤리 12봉', '가람솔 젤리 12봉 은하수'];
+    await createNamedDeals(context, [...linked, '가람솔 젤리 12봉 노을빛']);
+
+    await rematchDeals(context);
+
+    assert.deepEqual(await listProductGroups(context), [linked]);
+  });
+
   it('renames a product whose deals now parse differently', async () => {
     const deals = await createNamedDeals(context, [SOY_MILK, SOY_MILK]);
     await changeStoredTitles(deals, SHAMPOO);

@@ -38,8 +38,12 @@ function canJoin(catalog, key, member) {
   return catalog.exemplars.get(member.productId).every(isCompatible);
 }
 
-function findMatches(catalog, key, candidateIds) {
+function findMatches(catalog, key, { candidateIds, siblings }) {
+  // A re-matched product takes its own keys back first. A new pending key could rule them out.
+  const isAvailable = ({ id, productId }) =>
+    productId || !siblings || siblings.some((sibling) => sibling.id === id);
   const matches = compact(candidateIds.map((id) => catalog.keys.get(id)))
+    .filter(isAvailable)
     .map((candidate) => ({ candidate, score: scoreMatch(key, candidate) }))
     .filter(({ score }) => score > 0);
   return orderBy(matches, ['score'], ['desc']).map(({ candidate }) => candidate);
@@ -86,7 +90,7 @@ function chooseProductId(catalog, listing, key, matches) {
 }
 
 function assignKey(catalog, listing, key) {
-  const matches = findMatches(catalog, key, listing.candidateIds);
+  const matches = findMatches(catalog, key, listing);
   const productId = chooseProductId(catalog, listing, key, matches);
   if (!productId) {
     key.pendingDealId = listing.dealId;
