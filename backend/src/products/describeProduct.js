@@ -4,7 +4,7 @@ import { cleanText } from '../core/text.js';
 import { extractSearchGrams } from '../core/textSearch.js';
 import { hasUsedMarker } from '../titles/notices.js';
 import { removeExtras } from '../titles/pack/extras.js';
-import { parsePack } from '../titles/pack/parsePack.js';
+import { parseTitle } from '../titles/parseTitle.js';
 import { buildSignature } from './identity/signature.js';
 import { PROMOTION_WORDS } from './identity/vocabulary/fillers.js';
 import { measureCoverage } from './identity/wordOverlap.js';
@@ -75,7 +75,7 @@ export function describeProduct(keys) {
   return {
     name,
     normalizedKey,
-    pack: parsePack(name),
+    pack: parseTitle({ title: name }).pack,
     searchText,
     searchGrams: extractSearchGrams(searchText),
   };

@@ -13,6 +13,14 @@ import { parsePriceColumn, resolvePrice } from './price/resolvePrice.js';
 import { parseShipping } from './shipping.js';
 
 const UNTITLED_NAME = '제목 없음';
+// Here "32G" is memory and "30L" a capacity: nothing is sold by weight or volume.
+const CATEGORIES_SOLD_BY_PIECE = ['digital', 'game', 'fashion', 'travel'];
+
+function resolvePack(name, category) {
+  if (name.endsWith(TRUNCATION_MARK)) return null;
+  const pack = parsePack(name);
+  return pack?.unit !== 'piece' && CATEGORIES_SOLD_BY_PIECE.includes(category) ? null : pack;
+}
 
 /**
  * Parses a post's title and its board's columns into the fields of a deal. Only `title` is
@@ -40,6 +48,7 @@ export function parseTitle(post) {
   const description = postType === 'promotion' ? body : clause.description;
   const name =
     buildName({ labels, mallLabel, description, isSingleProduct }) || title || UNTITLED_NAME;
+  const { category, tags } = classifyProduct({ name, mallName, board, boardCategory });
 
   return {
     name,
@@ -50,7 +59,8 @@ export function parseTitle(post) {
     isUsed: hasUsedMarker(title),
     isEnded: hasEndedMarker({ labels, body }),
     isSingleProduct,
-    pack: isSingleProduct && !name.endsWith(TRUNCATION_MARK) ? parsePack(name) : null,
-    ...classifyProduct({ name, mallName, board, boardCategory }),
+    pack: isSingleProduct ? resolvePack(name, category) : null,
+    category,
+    tags,
   };
 }

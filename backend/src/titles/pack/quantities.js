@@ -28,13 +28,18 @@ const UNIT_END = [
   String.raw`(?=x ?\d|씩|총|외|내외|세트|묶음|구성|짜리|골라)`,
 ].join('|');
 
+// In the models "45gx900a" and "27g610a", letters that are no unit follow the second number.
+const MODEL_SUFFIX = String.raw`(?<=[a-z])x?\d+(?!x ?\d|(?:${UNIT})(?![a-wyz]))[a-z]`;
+
 const SCOPE = String.raw`(?<![가-힣])(?<scope>각|합|개당|팩당) ?|(?<total>총) ?`;
-const MULTIPLIER = String.raw`(?<multiplier>\*|${NUMBER_START}x) ?`;
+// The second "x" of "210gx12x2" multiplies, although it follows a digit.
+const AFTER_FIRST_FACTOR = String.raw`(?<=\d(?:k?g|m?l) ?x ?\d{1,3})`;
+const MULTIPLIER = String.raw`(?<multiplier>\*|(?:${NUMBER_START}|${AFTER_FIRST_FACTOR})x) ?`;
 const RANGE_OR_SUM = String.raw` ?[~-] ?${NUMBER}|(?: ?\+ ?${NUMBER}){1,5}`;
 const AMOUNT = String.raw`(?<amount>${NUMBER}(?:${RANGE_OR_SUM})?)(?!\.?\d)`;
 
 const QUANTITY_PATTERN = new RegExp(
-  `(?:${SCOPE})?(?:${MULTIPLIER}|${NUMBER_START})${AMOUNT}(?: ?(?<unit>${UNIT})(?:${UNIT_END}))?`,
+  `(?:${SCOPE})?(?:${MULTIPLIER}|${NUMBER_START})${AMOUNT}(?: ?(?<unit>${UNIT})(?!${MODEL_SUFFIX})(?:${UNIT_END}))?`,
   'g',
 );
 
@@ -58,7 +63,7 @@ function isBareCount({ multiplier, amount }, { before, after, isDevice }) {
   if (amount.includes('+')) return !/^ ?(?:[gtm]b?\b|등급)/.test(after);
   const followsName = multiplier === 'x' && /^\D* $/.test(before);
   const isModel = isDevice || followsName || /(?<![\da-z]|\d )[a-z]{3,} ?$/.test(before);
-  return Boolean(multiplier) && !isModel && !/^[a-z가-힣]/.test(after);
+  return Boolean(multiplier) && !isModel && !/^(?!x ?\d)[a-z가-힣]/.test(after);
 }
 
 function classifyQuantity(groups, surroundings) {
