@@ -15,6 +15,7 @@ function defineSection(name, { hasFeed }) {
     listUrl: `${ORIGIN}/${name}`,
     pageUrlPrefix: `${ORIGIN}/index.php?mid=${name}&page=`,
     feedUrl: hasFeed ? `${ORIGIN}/${name}/rss` : undefined,
+    isDatedByFeed: hasFeed,
   };
 }
 

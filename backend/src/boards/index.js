@@ -12,7 +12,8 @@ import { ruliweb } from './ruliweb.js';
  * cheerio selections.
  *
  * @typedef {object} Board
- * @property {{ listUrl: string, pageUrlPrefix?: string, feedUrl?: string }[]} sections
+ * @property {object[]} sections Each has `listUrl`, and optionally `pageUrlPrefix`, `feedUrl` and
+ *   `isDatedByFeed` (its list gives no time of day).
  * @property {(postId: string) => string} buildPostUrl
  * @property {string} rowSelector
  * @property {(row: object) => object | null} parseRow

@@ -28,14 +28,21 @@ async function reachesKnownPosts(context, { board, lastSucceededAt }, posts) {
   return [...storedPosts.values()].some(({ fetchedAt }) => fetchedAt <= lastSucceededAt);
 }
 
-async function fetchSection(context, source, section) {
+function needsFeed(section, post) {
+  return Boolean(section.feedUrl) && (section.isDatedByFeed || post.isTitleTruncated);
+}
+
+async function fetchSection(context, { source, section }, onCompletePosts) {
   const pageLimit = section.pageUrlPrefix && source.lastSucceededAt ? MAX_PAGE_COUNT : 1;
   const posts = [];
   try {
     for (let pageNumber = 1; pageNumber <= pageLimit; pageNumber += 1) {
       const pagePosts = await fetchListPage(context, { board: source.board, section }, pageNumber);
       posts.push(...pagePosts);
-      if (pagePosts.length === 0 || (await reachesKnownPosts(context, source, pagePosts))) break;
+      const isLastPage =
+        pagePosts.length === 0 || (await reachesKnownPosts(context, source, pagePosts));
+      await onCompletePosts(pagePosts.filter((post) => !needsFeed(section, post)));
+      if (isLastPage) break;
     }
     return { section, posts };
   } catch (error) {
@@ -56,12 +63,13 @@ async function completeFromFeed(context, { section, posts }) {
 
 /**
  * Fetches each section of a source back to the posts of its last successful poll. `error` is the
- * first failure; `posts` still holds what the other pages gave.
+ * first failure; `posts` still holds what the other pages gave. After each page,
+ * `onCompletePosts` receives those of its posts that need nothing from a feed.
  */
-export async function fetchListedPosts(context, source) {
+export async function fetchListedPosts(context, source, onCompletePosts) {
   const results = [];
   for (const section of BOARDS[source.board].sections) {
-    results.push(await fetchSection(context, source, section));
+    results.push(await fetchSection(context, { source, section }, onCompletePosts));
   }
 
   // Feeds come last, because a blocked feed would put the host's lists in back-off too.

@@ -1,5 +1,6 @@
 import { fetchListedPosts } from './fetchListedPosts.js';
 import { storeListedPosts } from './storeListedPosts.js';
+import { findStoredPosts } from './storedPosts.js';
 import { enqueueVisits, scheduleUnlistedVisits } from './visitDuePosts.js';
 
 function recordSuccess({ db, clock }, source, transaction) {
@@ -20,8 +21,22 @@ function recordFailure({ db, clock, logger }, source, error) {
   );
 }
 
+/** Each further request of a poll waits for the host's pause, which an alert must not wait for. */
+async function storeNewPosts(context, source, listedPosts) {
+  // A first poll is stored whole, since that is how it is recognized and kept silent.
+  if (!source.lastSucceededAt) return;
+  const postIds = listedPosts.map((post) => post.postId);
+  const storedPosts = await findStoredPosts(context, { board: source.board, postIds });
+  const posts = listedPosts.filter((post) => !storedPosts.has(post.postId));
+  await context.db.runTransaction((transaction) =>
+    storeListedPosts(context, { source, posts }, transaction),
+  );
+}
+
 async function collectPosts(context, source) {
-  const { posts, error } = await fetchListedPosts(context, source);
+  const { posts, error } = await fetchListedPosts(context, source, (completePosts) =>
+    storeNewPosts(context, source, completePosts),
+  );
   await context.db.runTransaction(async (transaction) => {
     await storeListedPosts(context, { source, posts }, transaction);
     if (posts.length > 0) await enqueueVisits(context, source.board, transaction);

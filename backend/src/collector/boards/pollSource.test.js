@@ -152,6 +152,18 @@ describe('pollSource with a feed', () => {
     assert.equal((await findDealOfPost(context, post)).title, LONG_TITLE);
   });
 
+  it('stores a post with a whole title before it requests the feed', async () => {
+    await completeFirstPoll(context, simulator, 'ruliweb');
+    const post = boards.addPost({ board: 'ruliweb', title: '[옥션] 감귤 (9,900원/무료)' });
+    const pricesBeforeRequests = [];
+    async function fetchPage(url, options) {
+      pricesBeforeRequests.push((await findDealOfPost(context, post))?.price);
+      return context.fetcher.fetchPage(url, options);
+    }
+    await pollSource({ ...context, fetcher: { fetchPage } }, 'ruliweb');
+    assert.deepEqual(pricesBeforeRequests, [undefined, 9900]);
+  });
+
   it('keeps the full title while the feed is unavailable', async () => {
     const post = boards.addPost({ board: 'ruliweb', title: LONG_TITLE });
     await pollSource(context, 'ruliweb');
