@@ -39,7 +39,7 @@ export async function startTcpProxy(targetUrl) {
   const silenceLink = (link) => link.silencedSockets.push(link.client, link.upstream);
 
   /** Closes the open connections, and each new one until `restore`. */
-  function cut() {
+  function dropConnections() {
     links.splice(0).forEach(closeLink);
     breakNewLink = closeLink;
   }
@@ -75,14 +75,14 @@ export async function startTcpProxy(targetUrl) {
   }
 
   async function stop() {
-    cut();
+    dropConnections();
     await once(server.close(), 'close');
   }
 
   return {
     url: url.href,
     port: Number(url.port),
-    cut,
+    dropConnections,
     blackHole,
     blackHoleOnRequest,
     dropReplies,

@@ -16,28 +16,28 @@ async function applyCorrection(context, correct, transaction) {
 
 /** Links a deal to a product, or to none when `productId` is null. Matching never undoes it. */
 export function relinkDeal(context, { dealId, productId }, transaction) {
-  async function relink() {
+  async function applyRelink() {
     const productIds = await lockDealLink(context, { dealId, productId }, transaction);
     await clearUnlinkedDeals(context, [dealId], transaction);
     return productIds;
   }
-  return applyCorrection(context, relink, transaction);
+  return applyCorrection(context, applyRelink, transaction);
 }
 
 /** Moves everything of the source product to the target. The source id then opens the target. */
 export function mergeProducts(context, { sourceId, targetId }, transaction) {
-  async function merge() {
+  async function applyMerge() {
     const redirect = await redirectProduct(context, { sourceId, targetId }, transaction);
     await pinKeys(context, [redirect.targetId], transaction);
     await moveProductReferences(context, redirect, transaction);
     return [redirect.sourceId, redirect.targetId];
   }
-  return applyCorrection(context, merge, transaction);
+  return applyCorrection(context, applyMerge, transaction);
 }
 
 /** Makes one key of a product, with its deals, a new product. The new id comes second. */
 export function splitProductKey(context, { productId, normalizedKey }, transaction) {
-  async function split() {
+  async function applySplit() {
     const [sourceId, targetId] = await detachKey(
       context,
       { productId, normalizedKey },
@@ -47,5 +47,5 @@ export function splitProductKey(context, { productId, normalizedKey }, transacti
     await splitObservedItems(context, { sourceId, targetId }, transaction);
     return [sourceId, targetId];
   }
-  return applyCorrection(context, split, transaction);
+  return applyCorrection(context, applySplit, transaction);
 }

@@ -24,7 +24,10 @@ describe('a request', () => {
   it('gets 503 when its connection closes during a query', async (test) => {
     const { api, proxy } = await connectThroughProxy(test, 0);
     await withLockHeld(context, 'LOCK sources', (waitForBlockedSession) =>
-      Promise.all([api.get('/sources').expect(503), waitForBlockedSession().then(proxy.cut)]),
+      Promise.all([
+        api.get('/sources').expect(503),
+        waitForBlockedSession().then(proxy.dropConnections),
+      ]),
     );
   });
 
@@ -44,7 +47,7 @@ describe('a transaction on a black-holed connection', () => {
       await lockCatalog(proxiedContext, transaction);
       proxy.blackHole();
       await lockCatalog(context);
-      proxy.cut();
+      proxy.dropConnections();
       throw new Error('the lock was released');
     });
     await assert.rejects(attempt, /the lock was released/);

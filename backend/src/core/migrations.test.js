@@ -31,7 +31,7 @@ describe('migrateDatabase', () => {
     await withLockHeld(context, 'LOCK migrations IN SHARE MODE', (waitForBlockedSession) =>
       Promise.all([
         assert.rejects(migrateDatabase(proxiedContext)),
-        waitForBlockedSession().then(proxy.cut),
+        waitForBlockedSession().then(proxy.dropConnections),
       ]),
     );
 

@@ -38,20 +38,20 @@ async function deleteRows(model, productIds, transaction) {
 
 async function applyPlans(context, plans, transaction) {
   const { db } = context;
-  const collect = (field) => plans.flatMap((plan) => plan[field]);
+  const collectRows = (field) => plans.flatMap((plan) => plan[field]);
 
   await storePricePoints(
     context,
-    { points: collect('points'), rewrittenIds: collect('rewrittenIds') },
+    { points: collectRows('points'), rewrittenIds: collectRows('rewrittenIds') },
     transaction,
   );
-  await updateRows(db.Product, collect('products'), transaction);
-  await updateRows(db.Deal, collect('deals'), transaction);
-  await upsertRows(db.Verdict, collect('verdicts'), transaction);
-  await deleteRows(db.Verdict, collect('removedVerdictIds'), transaction);
-  await upsertRows(db.PriceDrop, collect('drops'), transaction);
-  await deleteRows(db.PriceDrop, collect('removedDropIds'), transaction);
-  await upsertRows(db.PriceRefresh, collect('refreshes'), transaction);
+  await updateRows(db.Product, collectRows('products'), transaction);
+  await updateRows(db.Deal, collectRows('deals'), transaction);
+  await upsertRows(db.Verdict, collectRows('verdicts'), transaction);
+  await deleteRows(db.Verdict, collectRows('removedVerdictIds'), transaction);
+  await upsertRows(db.PriceDrop, collectRows('drops'), transaction);
+  await deleteRows(db.PriceDrop, collectRows('removedDropIds'), transaction);
+  await upsertRows(db.PriceRefresh, collectRows('refreshes'), transaction);
 }
 
 /**

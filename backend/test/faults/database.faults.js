@@ -50,7 +50,7 @@ describe('a database connection that is cut again and again', () => {
     await collectSecondDay(cluster);
     for (const uptimeMs of range(50, 1500, 50)) {
       await sleep(uptimeMs);
-      cluster.proxies.database.cut();
+      cluster.proxies.database.dropConnections();
       cluster.proxies.database.restore();
     }
     await assertRecovered(cluster);
@@ -65,7 +65,7 @@ describe('an outage that outlasts the heartbeat timeout', () => {
     await collectSecondDay(cluster);
     await assertRecovered(cluster, { remainingJobs: ['send_ios_pushes'] });
 
-    cluster.proxies.database.cut();
+    cluster.proxies.database.dropConnections();
     await sleep(1.5 * HEARTBEAT_TIMEOUT_MS);
     cluster.proxies.database.restore();
     await sleep(2 * HEARTBEAT_TIMEOUT_MS);

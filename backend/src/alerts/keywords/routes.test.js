@@ -18,7 +18,8 @@ beforeEach(async () => {
 
 const addKeyword = (body, owner = user) => api.post('/keywords').set(owner.headers).send(body);
 const patchKeyword = (id, body) => api.patch(`/keywords/${id}`).set(user.headers).send(body);
-const preview = (body) => api.post('/keywords/preview').set(user.headers).send(body).expect(200);
+const previewKeyword = (body) =>
+  api.post('/keywords/preview').set(user.headers).send(body).expect(200);
 
 async function listKeywords(owner = user) {
   const { body } = await api.get('/keywords').set(owner.headers).expect(200);
@@ -154,7 +155,7 @@ describe('POST /keywords/preview', () => {
       context,
       titles.map((title) => ({ title })),
     );
-    const { body } = await preview({ text: '콜라' });
+    const { body } = await previewKeyword({ text: '콜라' });
     assert.equal(body.count, 4);
     assert.deepEqual(
       body.items.map(({ name }) => name),
@@ -165,7 +166,7 @@ describe('POST /keywords/preview', () => {
   it('counts cross-posts once', async () => {
     await createDeal(context, { title: AIRPODS_TITLE, board: 'ppomppu' });
     await createDeal(context, { title: AIRPODS_TITLE, board: 'clien' });
-    assert.equal((await preview({ text: '에어팟' })).body.count, 1);
+    assert.equal((await previewKeyword({ text: '에어팟' })).body.count, 1);
   });
 
   it('omits a deal older than seven days', async () => {
@@ -173,11 +174,11 @@ describe('POST /keywords/preview', () => {
       title: AIRPODS_TITLE,
       postedAt: new Date('2027-01-01T11:59+09:00'),
     });
-    assert.deepEqual((await preview({ text: '에어팟' })).body, { count: 0, items: [] });
+    assert.deepEqual((await previewKeyword({ text: '에어팟' })).body, { count: 0, items: [] });
   });
 
   it('omits a deleted deal', async () => {
     await createDeal(context, { title: AIRPODS_TITLE, status: 'deleted' });
-    assert.equal((await preview({ text: '에어팟' })).body.count, 0);
+    assert.equal((await previewKeyword({ text: '에어팟' })).body.count, 0);
   });
 });

@@ -3,10 +3,10 @@ import { getQueryParameter } from './urls.js';
 const ITEM_ID_PATTERN = /^[\w-]{1,64}$/;
 
 /** Creates an extractor that returns the first group of `pathPattern`. */
-export const inPath = (pathPattern) => (url) => url.pathname.match(pathPattern)?.[1];
+export const matchPath = (pathPattern) => (url) => url.pathname.match(pathPattern)?.[1];
 
 /** Creates an extractor of the query parameter `name`, for paths that match `pathPattern`. */
-export const inQuery =
+export const matchQuery =
   (name, pathPattern = /^/) =>
   (url) =>
     pathPattern.test(url.pathname) ? getQueryParameter(url, name) : null;

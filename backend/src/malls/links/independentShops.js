@@ -1,28 +1,28 @@
-import { extractItemId, inPath, inQuery } from './idExtractors.js';
+import { extractItemId, matchPath, matchQuery } from './idExtractors.js';
 
 const CAFE24_SLUG_PATH = /^\/product\/(?!(?:detail|view|show|list|category)\/)[^/]+\/(\d+)(?=\/|$)/;
 const CAFE24_EXTRACTORS = [
-  inQuery('product_no', /\/product\/detail\.html$/),
-  inPath(CAFE24_SLUG_PATH),
+  matchQuery('product_no', /\/product\/detail\.html$/),
+  matchPath(CAFE24_SLUG_PATH),
 ];
 const CAFE24_CATEGORY_EXTRACTORS = [
-  inQuery('cate_no', /^\/product\/list\.html$/),
-  inPath(/^\/category\/[^/]+\/(\d+)\/?$/),
+  matchQuery('cate_no', /^\/product\/list\.html$/),
+  matchPath(/^\/category\/[^/]+\/(\d+)\/?$/),
 ];
 
 const PRODUCT_PATH = /(goods|product|prd|item)\w*[/_-]?(view|detail)/i;
 
 // Godomall, Makeshop, Youngcart, Shopify, and the conventions that custom shops share.
 const GENERIC_EXTRACTORS = [
-  inQuery('branduid'),
-  inQuery('it_id', /\/item\.php$/),
+  matchQuery('branduid'),
+  matchQuery('it_id', /\/item\.php$/),
   ...['goodsNo', 'goods_id', 'productNo', 'productId', 'productCode', 'prdCode'].map((name) =>
-    inQuery(name, PRODUCT_PATH),
+    matchQuery(name, PRODUCT_PATH),
   ),
-  inPath(
+  matchPath(
     /^(?:\/m|\/shop)?\/(?:products?|goods)(?:\/detail|\/view)?\/(\w*\d{4}\w*)(?:\/detail)?\/?$/i,
   ),
-  inPath(/^\/products\/(\w+(?:-\w+)+)\/?$/),
+  matchPath(/^\/products\/(\w+(?:-\w+)+)\/?$/),
 ];
 
 /** Tells whether `url` is a product page of a shop that runs on Cafe24. */

@@ -1,4 +1,4 @@
-import { inPath, inQuery } from './idExtractors.js';
+import { matchPath, matchQuery } from './idExtractors.js';
 
 const NAVER_STORE_PATH = /(smartstore|brand)\.naver\.com\/[\w-]+\/products\//;
 
@@ -22,9 +22,9 @@ export const MAJOR_MALLS = [
     name: 'G마켓',
     domains: ['gmarket.co.kr'],
     extractors: [
-      inQuery('goodscode', /item/i),
-      inQuery('item-no'),
-      inPath(/^\/vi\/product\/(\d+)/),
+      matchQuery('goodscode', /item/i),
+      matchQuery('item-no'),
+      matchPath(/^\/vi\/product\/(\d+)/),
     ],
     buildUrl: (id) => `https://item.gmarket.co.kr/Item?goodscode=${id}`,
   },
@@ -33,9 +33,9 @@ export const MAJOR_MALLS = [
     name: '옥션',
     domains: ['auction.co.kr'],
     extractors: [
-      inQuery('itemno', /detailview|vip/i),
-      inQuery('item-no'),
-      inQuery('p', /^\/ego\.aspx/i),
+      matchQuery('itemno', /detailview|vip/i),
+      matchQuery('item-no'),
+      matchQuery('p', /^\/ego\.aspx/i),
     ],
     normalizeId: (id) => id.toUpperCase(),
     buildUrl: (id) => `https://itempage3.auction.co.kr/DetailView.aspx?itemno=${id}`,
@@ -45,8 +45,8 @@ export const MAJOR_MALLS = [
     name: '11번가',
     domains: ['11st.co.kr', '11st.kr'],
     extractors: [
-      inPath(/^\/products\/(?:(?:ma|m|pa)\/)?(\d+)/),
-      inQuery('prdNo', /gateway|product/i),
+      matchPath(/^\/products\/(?:(?:ma|m|pa)\/)?(\d+)/),
+      matchQuery('prdNo', /gateway|product/i),
     ],
     buildUrl: (id) => `https://www.11st.co.kr/products/${id}`,
   },
@@ -54,7 +54,7 @@ export const MAJOR_MALLS = [
     id: 'coupang',
     name: '쿠팡',
     domains: ['coupang.com', 'coupa.ng'],
-    extractors: [inPath(/^\/v[pm]\/products\/(\d+)/), inQuery('pageKey', /^\/re\/\w*SDP/)],
+    extractors: [matchPath(/^\/v[pm]\/products\/(\d+)/), matchQuery('pageKey', /^\/re\/\w*SDP/)],
     buildUrl: (id) => `https://www.coupang.com/vp/products/${id}`,
     optionParameters: ['itemId', 'vendorItemId'],
   },
@@ -68,9 +68,9 @@ export const MAJOR_MALLS = [
       'shoppinglive.naver.com',
     ],
     extractors: [
-      inPath(/^(?:\/[\w-]+)?\/products\/(\d+)/),
-      inQuery('p', /^\/inflow\/outlink\/product/),
-      inPath(/^\/window-products\/[\w-]+\/(\d+)/),
+      matchPath(/^(?:\/[\w-]+)?\/products\/(\d+)/),
+      matchQuery('p', /^\/inflow\/outlink\/product/),
+      matchPath(/^\/window-products\/[\w-]+\/(\d+)/),
     ],
     buildUrl: buildNaverUrl,
   },
@@ -78,14 +78,14 @@ export const MAJOR_MALLS = [
     id: 'ssg',
     name: 'SSG',
     domains: ['ssg.com'],
-    extractors: [inQuery('itemId', /^\/item\/(deal)?itemView/i)],
+    extractors: [matchQuery('itemId', /^\/item\/(deal)?itemView/i)],
     buildUrl: (id, url) => `https://www.ssg.com${url.pathname}?itemId=${id}`,
   },
   {
     id: 'lotteon',
     name: '롯데온',
     domains: ['lotteon.com'],
-    extractors: [inPath(/^(?:\/[pm])?\/product\/(?:bundle\/|spd\/)?([A-Z]{2}\w+)/)],
+    extractors: [matchPath(/^(?:\/[pm])?\/product\/(?:bundle\/|spd\/)?([A-Z]{2}\w+)/)],
     buildUrl: (id, url) =>
       `https://www.lotteon.com/p/product/${url.pathname.includes('/bundle/') ? 'bundle/' : ''}${id}`,
     optionParameters: ['sitmNo'],
@@ -94,28 +94,28 @@ export const MAJOR_MALLS = [
     id: 'ohouse',
     name: '오늘의집',
     domains: ['ohou.se', 'ozip.me'],
-    extractors: [inPath(/^\/(?:goods|productions)\/(\d+)/)],
+    extractors: [matchPath(/^\/(?:goods|productions)\/(\d+)/)],
     buildUrl: (id) => `https://store.ohou.se/goods/${id}`,
   },
   {
     id: 'musinsa',
     name: '무신사',
     domains: ['musinsa.com', 'musinsa.onelink.me', 'mss.kr'],
-    extractors: [inPath(/^\/(?:products|app\/goods)\/(\d+)/)],
+    extractors: [matchPath(/^\/(?:products|app\/goods)\/(\d+)/)],
     buildUrl: (id) => `https://www.musinsa.com/products/${id}`,
   },
   {
     id: 'kurly',
     name: '컬리',
     domains: ['kurly.com'],
-    extractors: [inPath(/^\/(?:goods|products)\/(\d+)/)],
+    extractors: [matchPath(/^\/(?:goods|products)\/(\d+)/)],
     buildUrl: (id) => `https://www.kurly.com/goods/${id}`,
   },
   {
     id: 'oliveyoung',
     name: '올리브영',
     domains: ['oliveyoung.co.kr', 'oy.run'],
-    extractors: [inQuery('goodsNo', /\/(getGoodsDetail|G)\.do$/)],
+    extractors: [matchQuery('goodsNo', /\/(getGoodsDetail|G)\.do$/)],
     buildUrl: (id) => `https://www.oliveyoung.co.kr/store/goods/getGoodsDetail.do?goodsNo=${id}`,
   },
   {
@@ -123,33 +123,33 @@ export const MAJOR_MALLS = [
     name: '하이마트',
     domains: ['e-himart.co.kr'],
     // Boards decode the "&gt" of a following "&gtmPos=" as an entity, which glues it to the id.
-    extractors: [(url) => inQuery('goodsNo', /goodsDetail/)(url)?.match(/^\d+/)?.[0]],
+    extractors: [(url) => matchQuery('goodsNo', /goodsDetail/)(url)?.match(/^\d+/)?.[0]],
     buildUrl: (id) => `https://www.e-himart.co.kr/app/goods/goodsDetail?goodsNo=${id}`,
   },
   {
     id: 'kakao-store',
     name: '카카오',
     domains: ['store.kakao.com', 'clink.kakao.com', 'shoppinglive.kakao.com'],
-    extractors: [inPath(/^\/[\w-]+\/products\/(\d+)/)],
+    extractors: [matchPath(/^\/[\w-]+\/products\/(\d+)/)],
   },
   {
     id: 'kakao-gift',
     name: '카카오',
     domains: ['gift.kakao.com'],
-    extractors: [inPath(/^\/product\/(\d+)/)],
+    extractors: [matchPath(/^\/product\/(\d+)/)],
   },
   {
     id: 'toss',
     name: '토스쇼핑',
     domains: ['service.toss.im', 'toss.shopping'],
-    extractors: [inPath(/^(?:\/shopping(?:-discovery)?)?\/c\/(\d+)/)],
+    extractors: [matchPath(/^(?:\/shopping(?:-discovery)?)?\/c\/(\d+)/)],
     buildUrl: (id) => `https://service.toss.im/shopping/c/${id}`,
   },
   {
     id: 'aliexpress',
     name: '알리익스프레스',
     domains: ['aliexpress.com', 'aliexpress.us'],
-    extractors: [inPath(/^\/item\/(\d+)\.html/)],
+    extractors: [matchPath(/^\/item\/(\d+)\.html/)],
     buildUrl: (id) => `https://ko.aliexpress.com/item/${id}.html`,
   },
   {
@@ -157,7 +157,7 @@ export const MAJOR_MALLS = [
     name: '스팀',
     domains: ['store.steampowered.com'],
     // Apps, packages and bundles are numbered separately.
-    extractors: [(url) => inPath(/^\/((?:app|sub|bundle)\/\d+)/)(url)?.replace('/', '-')],
+    extractors: [(url) => matchPath(/^\/((?:app|sub|bundle)\/\d+)/)(url)?.replace('/', '-')],
     buildUrl: (id) => `https://store.steampowered.com/${id.replace('-', '/')}/`,
   },
 ];

@@ -8,13 +8,13 @@ const MIN_BRAND_LENGTH = 3;
 const MIN_GAME_NAME_LENGTH = 4;
 
 /** True when each list has a value that the other lacks. */
-const diverge = (first, second) => !isSubset(first, second) && !isSubset(second, first);
+const areDivergent = (first, second) => !isSubset(first, second) && !isSubset(second, first);
 
-const inEitherOrder = (check) => (first, second) => check(first, second) || check(second, first);
+const checkBothOrders = (check) => (first, second) => check(first, second) || check(second, first);
 
 function differInAmount(first, second) {
   if (first.totalSize === null || second.totalSize === null) {
-    return first.count !== second.count || diverge(first.unitSizes, second.unitSizes);
+    return first.count !== second.count || areDivergent(first.unitSizes, second.unitSizes);
   }
   if (first.totalSize !== second.totalSize) return true;
   // "2kg" may be the same as "1kg 2팩", but "500g 4팩" is not.
@@ -26,13 +26,15 @@ function differInItemCounts({ itemCounts: first }, { itemCounts: second }) {
 }
 
 function differInMeasure({ measures: first }, { measures: second }) {
-  return Object.keys(first).some((dimension) => diverge(first[dimension], second[dimension] ?? []));
+  return Object.keys(first).some((dimension) =>
+    areDivergent(first[dimension], second[dimension] ?? []),
+  );
 }
 
 function differInChoice({ choices: first }, { choices: second }) {
-  if (!diverge(first, second)) return false;
+  if (!areDivergent(first, second)) return false;
   return EXCLUSIVE_GROUPS.some((group) =>
-    diverge(intersection(first, group), intersection(second, group)),
+    areDivergent(intersection(first, group), intersection(second, group)),
   );
 }
 
@@ -97,15 +99,15 @@ const CONFLICT_CHECKS = Object.entries({
   itemCounts: differInItemCounts,
   qualifier: (first, second) => !isEqual(first.qualifiers, second.qualifiers),
   measure: differInMeasure,
-  brand: inEitherOrder(hasOtherBrand),
-  variant: inEitherOrder(hasExtraVariant),
-  model: inEitherOrder(hasOtherModel),
+  brand: checkBothOrders(hasOtherBrand),
+  variant: checkBothOrders(hasExtraVariant),
+  model: checkBothOrders(hasOtherModel),
   kind: differInKind,
-  detail: (first, second) => diverge(first.details, second.details),
+  detail: (first, second) => areDivergent(first.details, second.details),
   choice: differInChoice,
-  bundle: inEitherOrder(hasExtraPart),
-  assortment: inEitherOrder(isOnlyAssortment),
-  game: inEitherOrder(hasExtraGame),
+  bundle: checkBothOrders(hasExtraPart),
+  assortment: checkBothOrders(isOnlyAssortment),
+  game: checkBothOrders(hasExtraGame),
 });
 
 /** Returns the name of the first attribute in which two signatures disagree, or null. */

@@ -36,7 +36,7 @@ function WebPage({ header, url }) {
   usePageHistory(canGoBack, goBack);
 
   // A viewer whose process has died cannot reload, so a retry mounts a new one at the last page.
-  function retry() {
+  function remountViewer() {
     setInitialUrl(page.url);
     setHasFailed(false);
   }
@@ -58,7 +58,7 @@ function WebPage({ header, url }) {
           illustration="error"
           title={browserStrings.loadFailedTitle}
           message={browserStrings.loadFailedMessage}
-          action={{ label: commonStrings.retry, onPress: retry }}
+          action={{ label: commonStrings.retry, onPress: remountViewer }}
         />
       ) : (
         <PageViewer

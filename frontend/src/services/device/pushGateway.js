@@ -62,19 +62,19 @@ async function getToken() {
 }
 
 function onTokenChange(handler) {
-  const listener = (token) => handler(toDeviceToken(token));
-  return toUnsubscribe(Notifications.addPushTokenListener(listener));
+  const handleToken = (token) => handler(toDeviceToken(token));
+  return toUnsubscribe(Notifications.addPushTokenListener(handleToken));
 }
 
 function onReceive(handler) {
-  const listener = (notification) => handler(toPush(notification));
-  return toUnsubscribe(Notifications.addNotificationReceivedListener(listener));
+  const handleNotification = (notification) => handler(toPush(notification));
+  return toUnsubscribe(Notifications.addNotificationReceivedListener(handleNotification));
 }
 
 function onOpen(handler) {
   let lastOpenedKey;
 
-  function listener({ notification }) {
+  function handleResponse({ notification }) {
     Notifications.clearLastNotificationResponse();
     // The tap that launched the app can be both the last response and an event.
     const key = `${notification.request.identifier}:${notification.date}`;
@@ -83,9 +83,9 @@ function onOpen(handler) {
     handler(toPush(notification));
   }
 
-  const subscription = Notifications.addNotificationResponseReceivedListener(listener);
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
   const launchResponse = Notifications.getLastNotificationResponse();
-  if (launchResponse) listener(launchResponse);
+  if (launchResponse) handleResponse(launchResponse);
   return toUnsubscribe(subscription);
 }
 
