@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import pg from 'pg';
 import { withLockHeld } from '../../test/locks.js';
 import { createProxiedContext } from '../../test/proxiedContext.js';
 import { setUpTestContext } from '../../test/testContext.js';
@@ -47,6 +48,17 @@ describe('job runner', () => {
 
   it('leaves no heartbeat when it stops', async (test) => {
     const runner = await startJobRunner(context, [createJob(test)]);
+    await runner.stop();
+    assert.equal(await db.WorkerHeartbeat.count(), 0);
+  });
+
+  it('leaves no heartbeat when its connections never finish closing', async (test) => {
+    const { end } = pg.Pool.prototype;
+    test.mock.method(pg.Pool.prototype, 'end', function endWithoutSettling() {
+      return new Promise(() => end.call(this));
+    });
+    const config = { ...context.config, HEARTBEAT_TIMEOUT_MS: 9000 };
+    const runner = await startJobRunner({ ...context, config }, [createJob(test)]);
     await runner.stop();
     assert.equal(await db.WorkerHeartbeat.count(), 0);
   });

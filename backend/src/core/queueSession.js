@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
-import { noop, once } from 'es-toolkit';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { mapValues, noop, once } from 'es-toolkit';
 import { run } from 'graphile-worker';
 import pg from 'pg';
 import { createConnectionOptions } from './connectionOptions.js';
@@ -39,6 +40,26 @@ function waitForFailure(events) {
   });
 }
 
+function createTaskTracker() {
+  const runningTasks = new Set();
+
+  const trackTask = (task) => (payload, helpers) => {
+    const result = task(payload, helpers);
+    runningTasks.add(result);
+    return result.finally(() => runningTasks.delete(result));
+  };
+
+  /** Resolves `delayMs` after the running tasks have ended, unless another is running by then. */
+  async function waitUntilIdle(delayMs) {
+    do {
+      await Promise.allSettled(runningTasks);
+      await sleep(delayMs, undefined, { ref: false });
+    } while (runningTasks.size > 0);
+  }
+
+  return { trackTask, waitUntilIdle };
+}
+
 /**
  * Starts one Graphile Worker pool per item of `poolOptions`, on new connections. A session cannot
  * be repaired: once `failure` resolves with a reason, it must be stopped and replaced. `stop`
@@ -51,16 +72,28 @@ export async function startQueueSession(context, { poolOptions, timeoutMs }) {
   events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
   const laterFailure = waitForFailure(events);
 
-  const startPool = (options) =>
-    run({ ...createQueueOptions(context, pgPool), ...options, events });
+  const { trackTask, waitUntilIdle } = createTaskTracker();
+  const startPool = ({ taskList, ...options }) =>
+    run({
+      ...createQueueOptions(context, pgPool),
+      ...options,
+      taskList: mapValues(taskList, trackTask),
+      events,
+    });
   const results = await Promise.allSettled(poolOptions.map(startPool));
   const runners = results.flatMap((result) => result.value ?? []);
   const startError = results.find((result) => result.status === 'rejected')?.reason;
 
   async function stop() {
     // For a pool that is already shutting down, only `runner.promise` waits for its jobs.
-    await Promise.allSettled(runners.flatMap((runner) => [runner.stop(), runner.promise]));
-    await pgPool.end();
+    const shutdown = Promise.allSettled(
+      runners.flatMap((runner) => [runner.stop(), runner.promise]),
+    );
+    // After repeated disconnections the shutdown may never settle, and the session's heartbeat
+    // would then keep its jobs locked.
+    const deadline = waitUntilIdle(timeoutMs);
+    await Promise.race([shutdown, deadline]);
+    await Promise.race([pgPool.end(), deadline]);
   }
 
   const failure = startError ? Promise.resolve(startError.message) : laterFailure;
