@@ -1,4 +1,4 @@
-import { MIN_POINT_COUNT } from './verdict.js';
+import { MIN_VERDICT_POINT_COUNT } from '@salgak/common/prices';
 
 const MESSAGES = {
   no_history: '가격 이력 없음',
@@ -14,5 +14,5 @@ const MESSAGES = {
 
 export function buildNoVerdictMessage({ history }, reason) {
   if (reason !== 'few_points') return MESSAGES[reason];
-  return `가격 기록이 ${MIN_POINT_COUNT}개 모여야 판단할 수 있어요. 지금은 ${history.points.length}개예요`;
+  return `가격 기록이 ${MIN_VERDICT_POINT_COUNT}개 모여야 판단할 수 있어요. 지금은 ${history.points.length}개예요`;
 }

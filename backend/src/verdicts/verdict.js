@@ -1,9 +1,8 @@
+import { MIN_VERDICT_POINT_COUNT } from '@salgak/common/prices';
 import { isComparablePrice } from '../prices/exclusions.js';
 import { isFarFromMedian } from '../prices/outliers.js';
 import { listCrossPosts } from '../prices/pricing.js';
 import { summarizeReaction } from './reaction.js';
-
-export const MIN_POINT_COUNT = 5;
 
 const GOOD_MAX_PERCENT_OF_LOW = 103;
 const FAIR_MAX_PERCENT_OF_LOW = 115;
@@ -31,7 +30,7 @@ function findNoVerdictReason(history, listing) {
   if (!isComparablePrice(exclusion)) return exclusion;
   // A conditional price never enters the history, so it has not been checked against it.
   if (exclusion && isFarFromMedian(price, history.series)) return 'outlier';
-  if (history.points.length < MIN_POINT_COUNT) return 'few_points';
+  if (history.points.length < MIN_VERDICT_POINT_COUNT) return 'few_points';
   return history.yearLow ? null : 'no_recent_points';
 }
 

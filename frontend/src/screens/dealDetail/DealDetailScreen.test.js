@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { buildDeal } from '../../../test/deals';
 import { pressByRole } from '../../../test/interactions';
-import { buildDetail, buildSeller } from '../../../test/prices';
+import { buildDetail, buildSeller, PRODUCT } from '../../../test/prices';
 import { getCurrentRoute, renderScreen } from '../../../test/render';
 import { DealDetailScreen } from './DealDetailScreen';
 
@@ -33,6 +33,16 @@ describe('DealDetailScreen', () => {
   it('keeps the title as it was posted', async () => {
     await renderDetail();
     expect(screen.getByText(/\[G마켓\] 코카콜라 제로 355ml 48캔 \(27,900원\/무료\)/)).toBeVisible();
+  });
+
+  it('names the all-time low from five price points', async () => {
+    await renderDetail({ product: { ...PRODUCT, pointCount: 5 } });
+    expect(screen.getByText('역대 최저가 26,900원')).toBeVisible();
+  });
+
+  it('names no all-time low below five price points', async () => {
+    await renderDetail({ product: { ...PRODUCT, pointCount: 4 } });
+    expect(screen.queryByText(/역대 최저가/)).toBeNull();
   });
 
   it('says why there is no verdict', async () => {

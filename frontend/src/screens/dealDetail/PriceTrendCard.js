@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatWon } from '@salgak/common/money';
+import { MIN_VERDICT_POINT_COUNT } from '@salgak/common/prices';
 import { Pressable } from 'react-native';
 import { AppText } from '../../components/base/AppText';
 import { Icon } from '../../components/base/Icon';
@@ -12,6 +13,8 @@ import { createThemedStyles } from '../../hooks/useTheme';
 export function PriceTrendCard({ product }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  // In a short history the low is often this deal's own price, which would read as a badge.
+  const hasEnoughHistory = product.pointCount >= MIN_VERDICT_POINT_COUNT;
   const openProduct = () => navigation.navigate('ProductPrice', { id: product.id });
 
   return (
@@ -25,7 +28,7 @@ export function PriceTrendCard({ product }) {
         <AppText variant="title" style={styles.title}>
           {priceStrings.yearTrend}
         </AppText>
-        {product.lowestEver !== null && (
+        {hasEnoughHistory && (
           <AppText variant="captionStrong" color="low" align="right" style={styles.allTimeLow}>
             {`${priceStrings.allTimeLow} ${formatWon(product.lowestEver)}`}
           </AppText>
