@@ -6,6 +6,7 @@ export const up = ({ context: transaction }) =>
       normalized_key text NOT NULL,
       image_url      text,
       category       text NOT NULL DEFAULT 'etc',
+      tags           text[] NOT NULL DEFAULT '{}',
       pack           jsonb,
       search_text    text NOT NULL DEFAULT '',
       search_grams   integer[] NOT NULL DEFAULT '{}',

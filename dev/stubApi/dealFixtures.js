@@ -6,6 +6,7 @@ const ITEM = {
   name: '코카콜라 제로 355ml 48캔',
   imageUrl: null,
   category: 'food',
+  tags: ['코카콜라', '콜라'],
   pack: { unit: 'ml', unitSize: 355, count: 48 },
   unitPrice: { price: 164, unit: 'ml' },
 };
@@ -42,7 +43,6 @@ export const DEAL_CARD = {
   ...POST,
   id: '00000000-0000-4000-8000-0000000000d1',
   title: '[G마켓] 코카콜라 제로 355ml 48캔 (27,900원/무료)',
-  tags: ['코카콜라', '탄산음료'],
   foreignPrice: null,
   priceCondition: null,
   isUsed: false,

@@ -7,7 +7,7 @@ export async function findDropPage({ db, clock }, { cursor, limit }) {
   const afterCursor = cursor ? '(basis_points, product_id) < ($basisPoints, $id)' : 'true';
   const [rows, [{ total }]] = await Promise.all([
     db.select(
-      `SELECT price_drops.*, id, name, image_url, category, pack, lowest_ever, lowest_ever_at,
+      `SELECT price_drops.*, id, name, image_url, category, tags, pack, lowest_ever, lowest_ever_at,
          current_lowest
        FROM price_drops JOIN products ON id = product_id
        WHERE dropped_at > $droppedAfter AND ${afterCursor}

@@ -29,19 +29,28 @@ describe('GET /products/:id', () => {
     await api.get(`/products/${randomUUID()}`).expect(404);
   });
 
+  it('tags the product by its name', async () => {
+    const post = { title: '[G마켓] 펩시 제로 콜라 355ml 24캔 (14,900원/무료)' };
+    const [deal] = await createDeals(context, [post, post]);
+    assert.deepEqual((await getDetail({ id: deal.productId })).product.tags, ['펩시', '콜라']);
+  });
+
   it('gives the lows and since when the product has been observed', async () => {
     const { product } = await getDetail(
       await createObservedProduct(context, [52_000, 50_000, 51_000]),
     );
-    assert.deepEqual(omit(product, ['id', 'name', 'imageUrl', 'category', 'pack', 'unitPrice']), {
-      currentLowest: 51_000,
-      currentLowestMallName: '11번가',
-      lowestEver: 50_000,
-      lowestEverAt: '2027-01-06',
-      lastPrice: { day: '2027-01-07', price: 51_000, mallName: '11번가' },
-      observedSince: '2027-01-05',
-      pointCount: 3,
-    });
+    assert.deepEqual(
+      omit(product, ['id', 'name', 'imageUrl', 'category', 'tags', 'pack', 'unitPrice']),
+      {
+        currentLowest: 51_000,
+        currentLowestMallName: '11번가',
+        lowestEver: 50_000,
+        lowestEverAt: '2027-01-06',
+        lastPrice: { day: '2027-01-07', price: 51_000, mallName: '11번가' },
+        observedSince: '2027-01-05',
+        pointCount: 3,
+      },
+    );
   });
 
   it('orders sellers by price with shipping, and sold-out ones last', async () => {

@@ -15,6 +15,7 @@ export function serializeProductCard(product) {
     name: product.name,
     imageUrl: product.imageUrl,
     category: product.category,
+    tags: product.tags,
     pack: product.pack,
     currentLowest: product.currentLowest,
     unitPrice: serializeUnitPrice(product.currentLowest, product.pack),

@@ -65,17 +65,19 @@ function scoreName({ name, signature }, candidates) {
   return Object.entries(traits).reduce((sum, [trait, value]) => sum + WEIGHTS[trait] * value, 0);
 }
 
-/** Returns the name, pack and search columns of a product, from the best named of its keys. */
+/** Returns the name, tags, pack and search columns of a product, from the best named of its keys. */
 export function describeProduct(keys) {
   const candidates = sortBy(keys, ['normalizedKey']).map(createCandidate);
   const { name, normalizedKey } = maxBy(candidates, (candidate) =>
     scoreName(candidate, candidates),
   );
+  const { tags, pack } = parseTitle({ title: name });
   const searchText = normalizeSearchText(name);
   return {
     name,
     normalizedKey,
-    pack: parseTitle({ title: name }).pack,
+    tags,
+    pack,
     searchText,
     searchGrams: extractSearchGrams(searchText),
   };

@@ -10,6 +10,7 @@ export function defineProductModels(sequelize) {
     normalizedKey: defineRequired(TEXT),
     imageUrl: TEXT,
     category: defineRequired(TEXT, 'etc'),
+    tags: defineRequired(ARRAY(TEXT), []),
     pack: JSONB,
     searchText: defineRequired(TEXT, ''),
     searchGrams: defineRequired(ARRAY(INTEGER), []),

@@ -8,7 +8,7 @@ const MAX_OTHER_PACK_COUNT = 12;
 const MAX_MALL_ITEM_PRODUCT_COUNT = 30;
 
 const PRODUCT_COLUMNS =
-  'id, name, image_url, category, pack, lowest_ever, lowest_ever_at, current_lowest, tracked';
+  'id, name, image_url, category, tags, pack, lowest_ever, lowest_ever_at, current_lowest, tracked';
 const PRICED_FIRST = 'current_lowest IS NULL, lowest_ever IS NULL';
 
 /** Returns the product, or the one that it was merged into, or null. */
