@@ -28,6 +28,7 @@ async function storeNewPosts(context, source, listedPosts) {
   const postIds = listedPosts.map((post) => post.postId);
   const storedPosts = await findStoredPosts(context, { board: source.board, postIds });
   const posts = listedPosts.filter((post) => !storedPosts.has(post.postId));
+  if (posts.length === 0) return;
   await context.db.runTransaction((transaction) =>
     storeListedPosts(context, { source, posts }, transaction),
   );
