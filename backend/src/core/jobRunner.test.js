@@ -6,14 +6,14 @@ import { createProxiedContext } from '../../test/proxiedContext.js';
 import { setUpTestContext } from '../../test/testContext.js';
 import { waitUntil } from '../../test/waitUntil.js';
 import { startJobRunner } from './jobRunner.js';
-import { enqueueJob } from './jobs.js';
+import { enqueueJob, enqueueJobs, POOL_CONCURRENCY } from './jobs.js';
 
 const LEAP_DAY_CRON = '0 0 29 2 *';
 
 const context = await setUpTestContext();
 const { db } = context;
 
-const listJobs = () => db.select('SELECT locked_by FROM graphile_worker.jobs');
+const listJobs = () => db.select('SELECT id FROM graphile_worker.jobs');
 const waitForEmptyQueue = () => waitUntil(async () => (await listJobs()).length === 0);
 const waitForRuns = (job, count) => waitUntil(() => job.run.mock.callCount() >= count);
 
@@ -26,6 +26,21 @@ async function startProxiedRunner(test, jobs, configOverrides) {
   const runner = await startJobRunner(proxiedContext, jobs);
   test.after(() => runner.stop().then(close));
   return proxy;
+}
+
+async function countQueueRestarts() {
+  const { values } = await context.metrics.queueRestarts.get();
+  return values[0].value;
+}
+
+/** Finishes a job while its row is locked, so that recording its completion times out. */
+async function finishWithFailedCompletion({ id, finish }) {
+  const restartCount = await countQueueRestarts();
+  const lockSql = `SELECT FROM graphile_worker._private_jobs WHERE id = ${id} FOR UPDATE`;
+  await withLockHeld(context, lockSql, () => {
+    finish();
+    return waitUntil(async () => (await countQueueRestarts()) > restartCount);
+  });
 }
 
 describe('job runner', () => {
@@ -97,6 +112,24 @@ describe('job runner after a database outage', () => {
     await waitForRuns(job, 1);
 
     proxy.restore();
+    await waitForEmptyQueue();
+  });
+
+  it('releases a job whose completion failed before others of its pool succeeded', async (test) => {
+    const runningJobs = [];
+    const run = (jobContext, payload, { job }) =>
+      job.attempts === 1 && new Promise((finish) => runningJobs.push({ id: job.id, finish }));
+    const job = { name: 'sample', pool: 'alerts', run };
+    await startProxiedRunner(test, [job], { HEARTBEAT_TIMEOUT_MS: 3000 });
+    await enqueueJobs(context, Array(POOL_CONCURRENCY.alerts).fill({ name: 'sample' }));
+    await waitUntil(() => runningJobs.length === POOL_CONCURRENCY.alerts);
+
+    const [failingJob, ...otherJobs] = runningJobs;
+    await finishWithFailedCompletion(failingJob);
+    for (const { id, finish } of otherJobs) {
+      finish();
+      await waitUntil(async () => (await listJobs()).every((other) => other.id !== id));
+    }
     await waitForEmptyQueue();
   });
 

@@ -89,8 +89,8 @@ export async function startQueueSession(context, { poolOptions, timeoutMs }) {
     const shutdown = Promise.allSettled(
       runners.flatMap((runner) => [runner.stop(), runner.promise]),
     );
-    // After repeated disconnections the shutdown may never settle, and the session's heartbeat
-    // would then keep its jobs locked.
+    // After a failed completion, Graphile Worker subtracts each later one twice from its count of
+    // pending batches. Its shutdown waits for that count to equal 0, and so may never settle.
     const deadline = waitUntilIdle(timeoutMs);
     await Promise.race([shutdown, deadline]);
     await Promise.race([pgPool.end(), deadline]);
