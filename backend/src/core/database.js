@@ -1,6 +1,6 @@
-import { camelCase, mapKeys, memoize } from 'es-toolkit';
+import { camelCase, memoize } from 'es-toolkit';
 import pg from 'pg';
-import { ConnectionError, DatabaseError, QueryTypes, Sequelize } from 'sequelize';
+import { ConnectionError, DatabaseError, Sequelize } from 'sequelize';
 import { createConnectionOptions } from './connectionOptions.js';
 
 const DEADLOCK_DETECTED = '40P01';
@@ -10,6 +10,20 @@ const MAX_TRANSACTION_ATTEMPTS = 3;
 const UNAVAILABLE_STATE_PATTERN = /^(08|53|57|25006|25P03)/;
 
 const toFieldName = memoize(camelCase);
+
+function renameColumns(rows) {
+  const columns = Object.keys(rows[0] ?? {});
+  const fields = columns.map((column) => toFieldName(column));
+  const emptyRecord = Object.fromEntries(fields.map((field) => [field, null]));
+  return rows.map((row) => {
+    // V8 stores an object as a slow hash table once many computed keys have been added to it.
+    const record = { ...emptyRecord };
+    columns.forEach((column, index) => {
+      record[fields[index]] = row[column];
+    });
+    return record;
+  });
+}
 
 /** Tells an outage or an overload of the database from a defect in a query. */
 export function isDatabaseUnavailable(error) {
@@ -30,8 +44,8 @@ export function createDatabase(config, defineModels) {
 
   /** Runs SQL with named `$bind` parameters and returns its rows with camelCase keys. */
   async function select(sql, bind, transaction) {
-    const rows = await sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT });
-    return rows.map((row) => mapKeys(row, (value, column) => toFieldName(column)));
+    const [rows] = await sequelize.query(sql, { bind, transaction });
+    return renameColumns(rows);
   }
 
   async function execute(sql, bind, transaction) {

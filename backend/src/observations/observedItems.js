@@ -37,7 +37,7 @@ export async function markItemsSeen({ db, clock }, { items, feedId = null }, tra
   );
   const productIds = new Map(rows.map((row) => [getItemIdentity(row), row.productId]));
   return items
-    .map((item) => ({ ...item, productId: productIds.get(getItemIdentity(item)) }))
+    .map((item) => ({ productId: productIds.get(getItemIdentity(item)), ...item }))
     .filter((item) => item.productId);
 }
 

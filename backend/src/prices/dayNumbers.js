@@ -1,5 +1,6 @@
 import { fromKoreanTime, toKoreanDay } from '@salgak/common/koreanTime';
 import { millisecondsInDay } from 'date-fns/constants';
+import { memoize } from 'es-toolkit';
 
 // The rules number Korean days from 1970-01-01, since a daily refresh compares millions of them.
 const FIRST_DAY_START_MS = fromKoreanTime('1970-01-01').getTime();
@@ -13,6 +14,4 @@ export function getDayStartMs(dayNumber) {
 }
 
 /** Formats a day number as `YYYY-MM-DD`. */
-export function formatDayNumber(dayNumber) {
-  return toKoreanDay(getDayStartMs(dayNumber));
-}
+export const formatDayNumber = memoize((dayNumber) => toKoreanDay(getDayStartMs(dayNumber)));

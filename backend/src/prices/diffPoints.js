@@ -3,8 +3,9 @@ import { memoize } from 'es-toolkit';
 
 const VALUES_PER_POINT = 3;
 
+const hashMallName = memoize((mallName) => crc32(mallName) | 0);
+
 function encodePoints(points) {
-  const hashMallName = memoize((mallName) => crc32(mallName));
   const values = new Int32Array(points.length * VALUES_PER_POINT);
   let index = 0;
   for (const { day, mallName, price } of points) {

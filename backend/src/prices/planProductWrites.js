@@ -9,6 +9,10 @@ function hasChanged(storedRow, fields) {
   return !storedRow || Object.keys(fields).some((name) => !isEqual(fields[name], storedRow[name]));
 }
 
+function planUpdate(storedRow, fields) {
+  return hasChanged(storedRow, fields) ? [{ id: storedRow.id, ...fields }] : [];
+}
+
 /**
  * Compares a product's derived state with its stored rows. Each field of the result lists the
  * rows to write to one table, or the product id where rows are to be deleted.
@@ -22,9 +26,8 @@ export function planProductWrites(stored, now) {
   const refresh = { pointCount: state.points.length, pointsChecksum, nextRefreshAt };
 
   const planRow = (storedRow, fields, otherFields) =>
-    fields && hasChanged(storedRow, fields) ? [{ ...otherFields, ...fields }] : [];
-  const planDealRow = (deal) =>
-    planRow(deal, state.badgesByDealId.get(deal.id) ?? NO_BADGES, { id: deal.id });
+    fields && hasChanged(storedRow, fields) ? [{ productId, ...fields, ...otherFields }] : [];
+  const planDealUpdate = (deal) => planUpdate(deal, state.badgesByDealId.get(deal.id) ?? NO_BADGES);
   const toPointRow = ({ day, mallName, price }) => ({
     productId,
     observedAt: formatDayNumber(day),
@@ -33,11 +36,11 @@ export function planProductWrites(stored, now) {
   });
 
   return {
-    products: planRow(product, lows, { id: productId }),
-    deals: deals.flatMap(planDealRow),
-    verdicts: planRow(stored.verdict, verdict, { productId, computedAt: now }),
-    drops: planRow(stored.drop, drop, { productId }),
-    refreshes: planRow(stored.refresh, refresh, { productId }),
+    products: planUpdate(product, lows),
+    deals: deals.flatMap(planDealUpdate),
+    verdicts: planRow(stored.verdict, verdict, { computedAt: now }),
+    drops: planRow(stored.drop, drop),
+    refreshes: planRow(stored.refresh, refresh),
     points: pointsToWrite.map(toPointRow),
     rewrittenIds: isRewrite ? [productId] : [],
     removedVerdictIds: stored.verdict && !verdict ? [productId] : [],

@@ -1,6 +1,6 @@
 import { ARRAY_COLUMNS } from './offerSql.js';
 
-/** The columns of `deals` that `buildPricing` and the verdict read. */
+/** The columns of `deals` that `buildPricing` and the verdict read. `deals_by_product` has all. */
 export const PRICING_DEAL_COLUMNS = `
   id, product_id, source_id, cross_post_group_id, posted_at, status, mall_name, price,
   foreign_price, price_condition, shipping_fee, is_used, is_price_voided, upvotes, downvotes,
@@ -9,7 +9,7 @@ export const PRICING_DEAL_COLUMNS = `
 export function findPricingDeals({ db }, productIds, transaction) {
   return db.select(
     `SELECT ${PRICING_DEAL_COLUMNS} FROM deals
-     WHERE product_id = ANY($productIds::uuid[]) ORDER BY posted_at, sequence`,
+     WHERE product_id = ANY($productIds::uuid[]) ORDER BY product_id, posted_at, sequence`,
     { productIds },
     transaction,
   );

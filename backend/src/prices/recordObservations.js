@@ -54,11 +54,11 @@ function buildOffer(states, storedState) {
     if (isEligible(latest) && !isRepeat(latest, previous)) added.push(latest);
   }
   return {
-    ...latest,
     voidedPrices: [],
     observedUnixMinutes: added.map(({ checkedAt }) => millisecondsToMinutes(checkedAt.getTime())),
     observedPrices: added.map(({ price }) => price),
     observedShippingFees: added.map(({ shippingFee }) => shippingFee),
+    ...latest,
   };
 }
 

@@ -1,36 +1,10 @@
-import { chunk, groupBy, keyBy, uniq } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 import { updateRows, upsertRows } from '../core/bulkWrites.js';
+import { loadStoredProducts } from './loadStoredProducts.js';
 import { planProductWrites } from './planProductWrites.js';
-import { findOffers, findPricingDeals, lockProducts } from './queries.js';
 import { storePricePoints } from './storePricePoints.js';
 
 const BATCH_SIZE = 500;
-
-const getProductId = (row) => row.productId;
-
-async function loadStoredProducts(context, productIds, transaction) {
-  const findRows = async (table) => {
-    const sql = `SELECT * FROM ${table} WHERE product_id = ANY($productIds::uuid[])`;
-    return keyBy(await context.db.select(sql, { productIds }, transaction), getProductId);
-  };
-
-  // The lock comes first, so that the reads see what its previous holder committed.
-  const products = await lockProducts(context, productIds, transaction);
-  const deals = groupBy(await findPricingDeals(context, productIds, transaction), getProductId);
-  const offers = groupBy(await findOffers(context, productIds, transaction), getProductId);
-  const verdicts = await findRows('verdicts');
-  const drops = await findRows('price_drops');
-  const refreshes = await findRows('price_refreshes');
-
-  return products.map((product) => ({
-    product,
-    deals: deals[product.id] ?? [],
-    offers: offers[product.id] ?? [],
-    verdict: verdicts[product.id],
-    drop: drops[product.id],
-    refresh: refreshes[product.id],
-  }));
-}
 
 async function deleteRows(model, productIds, transaction) {
   if (productIds.length > 0) await model.destroy({ where: { productId: productIds }, transaction });

@@ -60,7 +60,7 @@ function parseRow(row, schema) {
     return describeInvalidRow(row, messages.join('; '));
   }
 
-  const item = createMallItem({ ...data, url: data.url.href, itemKey: buildItemKey(data) });
+  const item = createMallItem({ itemKey: buildItemKey(data), ...data, url: data.url.href });
   return item ? { line: row.line, item } : describeInvalidRow(row, UNUSABLE_ITEM_MESSAGE);
 }
 
