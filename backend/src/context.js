@@ -1,6 +1,7 @@
 import { systemClock } from './core/clock.js';
 import { createDatabase } from './core/database.js';
 import { createLogger } from './core/logger.js';
+import { createThreadPool } from './core/threadPool.js';
 import { createMetrics } from './metrics/createMetrics.js';
 import { defineModels } from './models.js';
 
@@ -9,6 +10,7 @@ export function createContext(config, services = {}) {
   return {
     config,
     db: createDatabase(config, defineModels),
+    threadPool: createThreadPool(config, new URL('./thread.js', import.meta.url)),
     clock: systemClock,
     logger: services.logger ?? createLogger(config),
     metrics: createMetrics(),

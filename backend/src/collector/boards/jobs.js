@@ -1,20 +1,25 @@
 import { enqueueJobs } from '../../core/jobs.js';
+import { URGENT_PRIORITY } from '../../core/urgentJobs.js';
 import { pollSource } from './pollSource.js';
 import { VISIT_POSTS_JOB, visitDuePosts } from './visitDuePosts.js';
 
 const POLL_SOURCE_JOB = 'poll_source';
 
-/** Adds one job for each active source, so that a slow community delays no other. */
-export async function enqueueSourcePolls(context) {
-  const sources = await context.db.Source.findAll({ where: { active: true }, raw: true });
-  const jobs = sources.map(({ board }) => ({
+export function buildPollJob({ board }) {
+  return {
     name: POLL_SOURCE_JOB,
     payload: { board },
     jobKey: `${POLL_SOURCE_JOB}:${board}`,
+    priority: URGENT_PRIORITY,
     // The next scheduled poll is the retry.
     maxAttempts: 1,
-  }));
-  await enqueueJobs(context, jobs);
+  };
+}
+
+/** Adds one job for each active source, so that a slow community delays no other. */
+export async function enqueueSourcePolls(context) {
+  const sources = await context.db.Source.findAll({ where: { active: true }, raw: true });
+  await enqueueJobs(context, sources.map(buildPollJob));
 }
 
 /** @type {import('../../core/jobs.js').Job[]} */

@@ -5,6 +5,9 @@ import path from 'node:path';
 import { FeedError } from '../../malls/feeds/feedError.js';
 import { HOST_LEASE_TIMEOUT_MS } from './fetchMallPage.js';
 
+// A chunk is parsed without a pause, so a large one would delay the process's other jobs.
+const CHUNK_BYTES = 8192;
+
 /** The file is unlinked at once, so its space is freed even if the process is killed. */
 async function openTemporaryFile() {
   const filePath = path.join(tmpdir(), `salgak-feed-${randomUUID()}`);
@@ -26,7 +29,7 @@ export async function downloadFeed({ fetcher }, { url, host }, consume) {
 
   try {
     await fetcher.fetchStream(url, saveResponse, { leaseTimeoutMs: HOST_LEASE_TIMEOUT_MS });
-    return await consume(file.createReadStream({ start: 0 }));
+    return await consume(file.createReadStream({ start: 0, highWaterMark: CHUNK_BYTES }));
   } finally {
     await file.close();
   }

@@ -1,16 +1,14 @@
-import { Mutex } from 'es-toolkit';
+import { forEachConcurrently } from '../../core/concurrency.js';
+import { THREAD_POOL_CAPACITY } from '../../core/threadPool.js';
 import { parseFeed } from '../../malls/feeds/parseFeed.js';
 import { detachMissingItems } from '../../observations/observedItems.js';
 import { downloadFeed } from './downloadFeed.js';
 import { FeedReport } from './feedReport.js';
-import { storeItems, withdrawOffers } from './storeItems.js';
+import { recordBatchInThread, withdrawOffers } from './recordBatch.js';
+import { prepareBatch } from './storeItems.js';
 
 export const FEED_BATCH_SIZE = 200;
 const MAX_BATCH_SIZE = 1000;
-
-// Pricing a batch blocks the event loop, and so delays each query of a poll or an alert. Batches
-// are therefore small, and all feeds of the process take turns.
-const batchMutex = new Mutex();
 
 /** Keeps adjacent variants of an item in one batch, where they compete for its offer. */
 async function* batchItems(rows, mallName, report) {
@@ -23,7 +21,7 @@ async function* batchItems(rows, mallName, report) {
     report.addItem(row.item);
     const isVariant = row.item.itemKey === items.at(-1)?.itemKey;
     if (items.length >= (isVariant ? MAX_BATCH_SIZE : FEED_BATCH_SIZE)) yield items.splice(0);
-    items.push({ ...row.item, mallName });
+    items.push({ mallName, ...row.item });
   }
   if (items.length > 0) yield items;
 }
@@ -59,17 +57,18 @@ export async function observeFeed(context, target, abortSignal) {
   const startedAt = context.clock.now();
   const report = new FeedReport(target.feedExtent);
 
-  async function storeBatch(items) {
-    abortSignal?.throwIfAborted();
-    report.addCounts(await storeItems(context, items, feedId));
-  }
-  await downloadFeed(context, target, async (stream) => {
+  async function* prepareBatches(stream) {
     const rows = parseFeed(stream, { format, encoding, now: startedAt });
     for await (const items of batchItems(rows, target.mallName, report)) {
-      await batchMutex.acquire();
-      await storeBatch(items).finally(() => batchMutex.release());
+      abortSignal?.throwIfAborted();
+      yield prepareBatch(context, items);
     }
-  });
+  }
+  await downloadFeed(context, target, (stream) =>
+    forEachConcurrently(prepareBatches(stream), THREAD_POOL_CAPACITY, async (batch) => {
+      report.addCounts(await recordBatchInThread(context, batch, feedId));
+    }),
+  );
 
   if (!isSummary && !report.isPossiblyCutOff()) {
     await withdrawMissingItems(context, { feedId, since: startedAt }, report);

@@ -2,7 +2,8 @@ import { findItemOffers, findItemReferences } from '../../observations/observedI
 import { selectOption } from '../../observations/selectOption.js';
 import { addShopListings } from '../../observations/targets.js';
 import { fetchMallPage } from './fetchMallPage.js';
-import { storeItems, withdrawOffers } from './storeItems.js';
+import { withdrawOffers } from './recordBatch.js';
+import { storeItems } from './storeItems.js';
 
 const REMOVED_STATUSES = [404, 410];
 // 옥션 redirects a removed item here.

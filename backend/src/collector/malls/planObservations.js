@@ -1,5 +1,6 @@
 import { enqueueJobs } from '../../core/jobs.js';
 import { acquireLock } from '../../core/locks.js';
+import { offloadToThread } from '../../core/threadPool.js';
 import { discoverProductPages, prioritizeProductPages } from '../../observations/productPages.js';
 import { findDueHosts } from '../../observations/targetQueue.js';
 import { syncConfiguredTargets } from '../../observations/targets.js';
@@ -20,3 +21,5 @@ export function planObservations(context) {
     await enqueueJobs(context, hosts.map(buildHostJob), transaction);
   });
 }
+
+export const planObservationsInThread = offloadToThread(import.meta.url, planObservations);

@@ -4,7 +4,8 @@ import { setUpTestContext } from '../../../test/testContext.js';
 import { lockCatalog } from '../../core/locks.js';
 import { createMallItem } from '../../malls/mallItem.js';
 import { mergeProducts, splitProductKey } from '../productCorrections.js';
-import { storeItems } from './storeItems.js';
+import { recordBatch } from './recordBatch.js';
+import { prepareBatch, storeItems } from './storeItems.js';
 
 const context = await setUpTestContext();
 const { db, clock } = context;
@@ -12,13 +13,11 @@ const { db, clock } = context;
 const WATER = { itemKey: 'ssg:1', name: '제주 삼다수 2L 12병', price: 11900 };
 const RAMEN = { itemKey: 'ssg:2', name: '농심 신라면 120g 20봉', price: 13900 };
 
-function storeFields(...fieldsList) {
-  const buildItem = (fields) => ({
-    ...createMallItem({ url: 'https://www.ssg.com/', ...fields }),
-    mallName: 'SSG',
-  });
-  return storeItems(context, fieldsList.map(buildItem));
+function buildItem(fields) {
+  return { ...createMallItem({ url: 'https://www.ssg.com/', ...fields }), mallName: 'SSG' };
 }
+
+const storeFields = (...fieldsList) => storeItems(context, fieldsList.map(buildItem));
 
 const findOffers = () => db.SellerOffer.findAll({ order: ['itemKey'], raw: true });
 const findOfferProductIds = async () => (await findOffers()).map((offer) => offer.productId);
@@ -31,6 +30,17 @@ async function storeAndMergeProducts() {
   );
   return { sourceId, targetId };
 }
+
+describe('recordBatch', () => {
+  it('keeps the price of a later batch that was recorded first', async () => {
+    const earlierBatch = await prepareBatch(context, [buildItem(WATER)]);
+    clock.advance({ seconds: 1 });
+    await storeFields({ ...WATER, price: 12900 });
+    await recordBatch(context, earlierBatch);
+    const [offer] = await findOffers();
+    assert.equal(offer.price, 12900);
+  });
+});
 
 describe('storeItems', () => {
   it('counts its items by outcome', async () => {

@@ -1,3 +1,4 @@
+import { offloadToThread } from '../../core/threadPool.js';
 import { propagatePriceChanges } from '../propagateChanges.js';
 
 const BATCH_SIZE = 200;
@@ -11,6 +12,14 @@ async function findDueProductIds({ db }, dueAt) {
   return rows.map((row) => row.productId);
 }
 
+export function refreshBatch(context, productIds) {
+  return context.db.runTransaction((transaction) =>
+    propagatePriceChanges(context, { productIds }, transaction),
+  );
+}
+
+const refreshBatchInThread = offloadToThread(import.meta.url, refreshBatch);
+
 /** Refreshes the products that have changed with time alone, such as by an offer going stale. */
 export async function refreshDueProducts(context, abortSignal) {
   // A refresh always schedules the next one after the current time, so the loop ends.
@@ -18,8 +27,6 @@ export async function refreshDueProducts(context, abortSignal) {
   while (!abortSignal?.aborted) {
     const productIds = await findDueProductIds(context, dueAt);
     if (productIds.length === 0) return;
-    await context.db.runTransaction((transaction) =>
-      propagatePriceChanges(context, { productIds }, transaction),
-    );
+    await refreshBatchInThread(context, productIds);
   }
 }

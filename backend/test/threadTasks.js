@@ -1,0 +1,17 @@
+import { isMainThread } from 'node:worker_threads';
+
+export function isOnMainThread() {
+  return isMainThread;
+}
+
+export function getTime({ clock }) {
+  return clock.now();
+}
+
+export function selectRows({ db }, sql) {
+  return db.select(sql);
+}
+
+export function exitThread() {
+  process.exit(1);
+}
