@@ -13,7 +13,7 @@ import { createDeal } from '../../test/deals.js';
 import { setUpInbox } from '../../test/mail.js';
 import { createObservedProduct } from '../../test/prices.js';
 import { setUpTestContext } from '../../test/testContext.js';
-import { describeDeal, describeKeywordMatch } from '../alerts/alertContent.js';
+import { describeDeal, draftKeywordAlert } from '../alerts/alertContent.js';
 import { createKeyword } from '../alerts/keywords/keywords.js';
 import { findMatchingKeywords } from '../alerts/keywords/matchKeywords.js';
 import { logAlerts } from '../alerts/logAlerts.js';
@@ -94,11 +94,10 @@ describe('DELETE /me', () => {
   });
 
   it('logs no alert for a keyword that was matched just before', async () => {
-    const matches = (await findMatchingKeywords(context, deal)).map(describeKeywordMatch);
+    const keywords = await findMatchingKeywords(context, deal);
+    const drafts = keywords.map((keyword) => draftKeywordAlert(describeDeal(deal), keyword));
     await deleteAccount();
-    await db.runTransaction((transaction) =>
-      logAlerts(context, { content: describeDeal(deal), matches }, transaction),
-    );
+    await db.runTransaction((transaction) => logAlerts(context, drafts, transaction));
     assert.deepEqual(await findTablesContaining(user.id), ['users']);
   });
 

@@ -10,7 +10,7 @@ import { formatWon } from '@salgak/common/money';
 import { compact } from 'es-toolkit';
 import { CONDITION_LABELS, PRICE_WARNINGS } from '../deals/priceNotes.js';
 
-// An alert is the content, which all its recipients share, plus one user's match.
+// An alert's draft is the content, which all its recipients share, plus one user's reason.
 
 function buildSummary(offer) {
   return compact([
@@ -37,11 +37,12 @@ export function describeMallOffer(offer) {
   return { ...describeOffer(offer), dealId: null, productId: offer.productId };
 }
 
-export function describeKeywordMatch({ id, userId, text }) {
-  return { userId, kind: 'keyword', keywordId: id, reason: `키워드 ‘${text}’` };
+export function draftKeywordAlert(content, { id, userId, text }) {
+  return { userId, kind: 'keyword', keywordId: id, reason: `키워드 ‘${text}’`, ...content };
 }
 
-export function describeWatchMatch({ userId, baselinePrice }, price) {
-  const reason = `목표가 ${formatWon(baselinePrice)}보다 ${formatWon(baselinePrice - price)} 낮아요`;
-  return { userId, kind: 'price', keywordId: null, reason };
+export function draftWatchAlert(content, { userId, baselinePrice }) {
+  const saving = baselinePrice - content.price;
+  const reason = `목표가 ${formatWon(baselinePrice)}보다 ${formatWon(saving)} 낮아요`;
+  return { userId, kind: 'price', keywordId: null, reason, ...content };
 }

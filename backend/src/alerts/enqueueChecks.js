@@ -1,15 +1,14 @@
-import { keyBy, pick } from 'es-toolkit';
-import { updateRows } from '../core/bulkWrites.js';
+import { chunk, keyBy, pick } from 'es-toolkit';
 import { enqueueJobs } from '../core/jobs.js';
+import { URGENT_PRIORITY } from '../core/urgentJobs.js';
 import { findAlertableDeals } from './alertableDeals.js';
-import { findDueWatches } from './watches/checkWatches.js';
+import { findDueWatches, markWatchesChecked } from './watches/checkWatches.js';
 import { shouldFireWatch } from './watches/shouldFireWatch.js';
 
 export const DEAL_ALERTS_JOB = 'send_deal_alerts';
 export const WATCH_ALERTS_JOB = 'send_watch_alerts';
 
-// Lower numbers run first. A posted deal must not wait behind the daily mall observation.
-const DEAL_ALERTS_PRIORITY = -1;
+const PRODUCTS_PER_JOB = 50;
 
 /** An edit's job carries the version that has been matched already, if there is one. */
 function buildDealPayload({ deal, previous }) {
@@ -25,14 +24,14 @@ export async function enqueueDealAlerts(context, changes, transaction) {
   const jobs = deals.map((deal) => ({
     name: DEAL_ALERTS_JOB,
     payload: buildDealPayload(changesById[deal.id]),
-    priority: DEAL_ALERTS_PRIORITY,
+    priority: URGENT_PRIORITY,
   }));
   await enqueueJobs(context, jobs, transaction);
 }
 
 /**
  * Schedules a check of each product whose new `currentLowest` would fire a watch. Most price changes
- * fire none, and their watches are marked as checked at once instead of in one job per product.
+ * fire none, and their watches are marked as checked at once.
  */
 export async function enqueueWatchChecks(context, productIds, transaction) {
   if (productIds.length === 0) return;
@@ -40,14 +39,12 @@ export async function enqueueWatchChecks(context, productIds, transaction) {
   const firingWatches = watches.filter((watch) => shouldFireWatch(watch, watch.currentLowest));
   const firingProductIds = new Set(firingWatches.map((watch) => watch.productId));
 
-  const checkedRows = watches
-    .filter((watch) => !firingProductIds.has(watch.productId))
-    .map(({ id, currentLowest }) => ({ id, lastCheckedPrice: currentLowest }));
-  await updateRows(context.db.PriceWatch, checkedRows, transaction);
+  const otherWatches = watches.filter((watch) => !firingProductIds.has(watch.productId));
+  await markWatchesChecked(context, otherWatches, transaction);
 
-  const jobs = [...firingProductIds].map((productId) => ({
+  const jobs = chunk([...firingProductIds], PRODUCTS_PER_JOB).map((jobProductIds) => ({
     name: WATCH_ALERTS_JOB,
-    payload: { productId },
+    payload: { productIds: jobProductIds },
   }));
   await enqueueJobs(context, jobs, transaction);
 }

@@ -1,47 +1,52 @@
 import { randomUUID } from 'node:crypto';
-import { keyBy, uniqBy } from 'es-toolkit';
+import { compact, uniq, uniqBy } from 'es-toolkit';
 import { upsertRows } from '../core/bulkWrites.js';
 import { findProbableCrossPostIds } from '../deals/probableCrossPosts.js';
 import { lockUsers } from './lockUsers.js';
 import { getQuietEnd } from './quietHours.js';
 
-/** Finds those of `userIds` who have an alert for the deal or for any of its cross-posts. */
-async function findAlertedUserIds(context, { dealId, userIds }, transaction) {
-  if (dealId === null) return new Set();
-  // A group's id can change, so alerts refer to deals and the group is resolved here.
-  const crossPostIds = await findProbableCrossPostIds(context, dealId, transaction);
-  const rows = await context.db.select(
-    `SELECT user_id FROM alert_logs
-     WHERE deal_id = ANY($dealIds::uuid[]) AND user_id = ANY($userIds::uuid[])`,
-    { dealIds: [dealId, ...crossPostIds], userIds },
-    transaction,
-  );
-  return new Set(rows.map((row) => row.userId));
+/** Identifies an alert by its recipient and its subject. */
+export function getAlertKey({ userId, dealId, productId }) {
+  return `${userId}/${dealId ?? productId}`;
 }
 
-function buildAlert({ content, match, user }, now) {
+/** Returns the keys of the drafts whose user has an alert for the deal or one of its cross-posts. */
+async function findAnnouncedKeys(context, drafts, transaction) {
+  const keys = new Set();
+  const userIds = drafts.map((draft) => draft.userId);
+  for (const dealId of compact(uniq(drafts.map((draft) => draft.dealId)))) {
+    // A group's id can change, so alerts refer to deals and the group is resolved here.
+    const crossPostIds = await findProbableCrossPostIds(context, dealId, transaction);
+    const rows = await context.db.select(
+      `SELECT user_id FROM alert_logs
+       WHERE deal_id = ANY($dealIds::uuid[]) AND user_id = ANY($userIds::uuid[])`,
+      { dealIds: [dealId, ...crossPostIds], userIds },
+      transaction,
+    );
+    for (const { userId } of rows) keys.add(getAlertKey({ userId, dealId }));
+  }
+  return keys;
+}
+
+function buildAlert(draft, user, now) {
   const digestDueAt = getQuietEnd(user, now);
-  const deferred = digestDueAt !== null;
-  return { id: randomUUID(), ...content, ...match, sentAt: now, deferred, digestDueAt };
+  return { id: randomUUID(), sentAt: now, deferred: digestDueAt !== null, digestDueAt, ...draft };
 }
 
 /**
- * Logs one alert for each matched user who has none for this deal yet, from that user's first
- * match. Alerts in quiet hours are deferred to a digest. Returns the new rows.
+ * Logs each user's first draft on a subject, unless that deal has been announced to the user.
+ * Alerts in quiet hours are deferred to a digest. Returns the new rows.
  */
-export async function logAlerts(context, { content, matches }, transaction) {
-  const userIds = matches.map((match) => match.userId);
-  const usersById = keyBy(await lockUsers(context, userIds, transaction), (user) => user.id);
-  const alertedUserIds = await findAlertedUserIds(
-    context,
-    { dealId: content.dealId, userIds },
-    transaction,
-  );
+export async function logAlerts(context, drafts, transaction) {
+  const userIds = drafts.map((draft) => draft.userId);
+  const users = await lockUsers(context, userIds, transaction);
+  const usersById = new Map(users.map((user) => [user.id, user]));
+  const announcedKeys = await findAnnouncedKeys(context, drafts, transaction);
 
   const now = context.clock.now();
-  const alerts = uniqBy(matches, (match) => match.userId)
-    .filter(({ userId }) => userId in usersById && !alertedUserIds.has(userId))
-    .map((match) => buildAlert({ content, match, user: usersById[match.userId] }, now));
+  const alerts = uniqBy(drafts, getAlertKey)
+    .filter((draft) => usersById.has(draft.userId) && !announcedKeys.has(getAlertKey(draft)))
+    .map((draft) => buildAlert(draft, usersById.get(draft.userId), now));
   await upsertRows(context.db.AlertLog, alerts, transaction);
   return alerts;
 }

@@ -24,7 +24,7 @@ export function defineAlertModels(sequelize) {
     productId: defineRequired(UUID),
     baselinePrice: defineRequired(INTEGER),
     lastNotifiedPrice: INTEGER,
-    // The product's `currentLowest` at the last check. The watch is due when the two differ.
+    // The product's `currentLowest` at the last check. See `findDueWatches`.
     lastCheckedPrice: INTEGER,
     createdAt: defineRequired(DATE),
   });

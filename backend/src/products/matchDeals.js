@@ -1,6 +1,6 @@
 import { compact, sortBy, uniq } from 'es-toolkit';
 import { updateRows } from '../core/bulkWrites.js';
-import { buildIndexedLookup } from './matching/indexedLookup.js';
+import { buildIndexedLookup } from '../core/indexedLookup.js';
 import { createDealListing, isMatchable } from './matching/listings.js';
 import { matchListings } from './matching/matchListings.js';
 import { copyDealPictures } from './pictures.js';

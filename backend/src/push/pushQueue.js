@@ -25,14 +25,15 @@ export async function enqueuePushes(context, { alerts, isDigest = false }, trans
     { userIds: Object.keys(alertsByUser) },
     transaction,
   );
-  const toDelivery = (device) => ({
-    deviceId: device.id,
-    alertIds: alertsByUser[device.userId].map((alert) => alert.id),
-  });
+  function listDeliveries(device) {
+    const userAlertIds = alertsByUser[device.userId].map((alert) => alert.id);
+    const idLists = isDigest ? [userAlertIds] : userAlertIds.map((id) => [id]);
+    return idLists.map((alertIds) => ({ deviceId: device.id, alertIds }));
+  }
 
   const jobs = Object.entries(PUSH_JOBS).flatMap(([platform, name]) => {
     const platformDevices = devices.filter((device) => device.platform === platform);
-    return chunk(platformDevices.map(toDelivery), BATCH_SIZE).map((deliveries) => ({
+    return chunk(platformDevices.flatMap(listDeliveries), BATCH_SIZE).map((deliveries) => ({
       name,
       payload: { platform, deliveries, isDigest, totalDelayMs: 0 },
     }));

@@ -1,5 +1,6 @@
 import { containsTerm, splitSearchTerms } from '@salgak/common/search';
 import { memoize } from 'es-toolkit';
+import { buildIndexedLookup } from '../../core/indexedLookup.js';
 import { listTermPrefixes } from './keywordTerms.js';
 
 /**
@@ -7,15 +8,15 @@ import { listTermPrefixes } from './keywordTerms.js';
  * first seen does not match, so an edit to an old post does not announce it as new.
  */
 export async function findMatchingKeywords({ db }, { searchText, price, fetchedAt }) {
-  // The subquery hides the number of prefixes from the planner, which could choose a table scan.
+  const compactText = searchText.replaceAll(' ', '');
   const candidates = await db.select(
     `SELECT id, user_id, text, nullif(excluded_words, '{}') AS excluded_words FROM keywords
      WHERE enabled
-       AND first_prefix = ANY(ARRAY(SELECT unnest($prefixes::text[])))
-       AND second_prefix = ANY($prefixes::text[])
+       AND ${buildIndexedLookup('first_prefix', '$prefixes::text[]')}
+       AND (second_prefix = first_prefix OR strpos($compactText, second_prefix) > 0)
        AND (max_price < $price) IS NOT TRUE
        AND updated_at <= $fetchedAt`,
-    { prefixes: listTermPrefixes(searchText), price, fetchedAt },
+    { prefixes: listTermPrefixes(searchText), compactText, price, fetchedAt },
   );
 
   // Many users share a keyword.

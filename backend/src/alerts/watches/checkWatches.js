@@ -1,80 +1,74 @@
-import { subMilliseconds } from 'date-fns';
-import { partition } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 import { Op } from 'sequelize';
-import { OFFER_FRESHNESS_MS } from '../../prices/listings.js';
-import { buildIndexedLookup } from '../../products/matching/indexedLookup.js';
-import { findAlertableDeals } from '../alertableDeals.js';
-import { describeDeal, describeMallOffer, describeWatchMatch } from '../alertContent.js';
+import { updateRows } from '../../core/bulkWrites.js';
+import { buildIndexedLookup } from '../../core/indexedLookup.js';
+import { draftWatchAlert } from '../alertContent.js';
 import { lockUsers } from '../lockUsers.js';
-import { logAlerts } from '../logAlerts.js';
+import { getAlertKey, logAlerts } from '../logAlerts.js';
+import { describeSellers } from './describeSellers.js';
 import { shouldFireWatch } from './shouldFireWatch.js';
 
 const getUserIds = (rows) => rows.map((row) => row.userId);
 
-/** Loads the watches whose product's `currentLowest` has changed since they were last checked. */
+/**
+ * Loads the watches whose product's `currentLowest` has changed since they were last checked. Most
+ * changes stay at or above the baseline, and those are not worth a check.
+ */
 export function findDueWatches({ db }, productIds, transaction) {
   return db.select(
     `SELECT watch.id, user_id, product_id, baseline_price, last_notified_price, current_lowest
      FROM price_watches AS watch JOIN products ON products.id = product_id
      WHERE ${buildIndexedLookup('product_id', '$productIds::uuid[]')}
-       AND last_checked_price IS DISTINCT FROM current_lowest`,
+       AND last_checked_price IS DISTINCT FROM current_lowest
+       AND least(last_checked_price, current_lowest) < baseline_price`,
     { productIds },
     transaction,
   );
 }
 
-async function lockDueWatches(context, productId, transaction) {
-  const watches = await findDueWatches(context, [productId], transaction);
+/** Records that watches from `findDueWatches` have been checked at their `currentLowest`. */
+export function markWatchesChecked({ db }, watches, transaction) {
+  const rows = watches.map(({ id, currentLowest }) => ({ id, lastCheckedPrice: currentLowest }));
+  return updateRows(db.PriceWatch, rows, transaction);
+}
+
+async function lockDueWatches(context, productIds, transaction) {
+  const watches = await findDueWatches(context, productIds, transaction);
   if (watches.length === 0) return [];
   await lockUsers(context, getUserIds(watches), transaction);
   // Another worker may have checked them while this one waited for the lock.
-  return findDueWatches(context, [productId], transaction);
+  return findDueWatches(context, productIds, transaction);
 }
 
-/** Describes the deal or mall offer that sells at `price`. Returns null if only silent deals do. */
-async function describeSeller(context, { productId, price }, transaction) {
-  const where = { productId, price, priceExclusion: null };
-  const deals = await findAlertableDeals(context, where, transaction);
-  if (deals.length > 0) return describeDeal(deals.at(-1));
+const getProductPrice = ({ productId, currentLowest }) => ({ productId, price: currentLowest });
 
-  const [offer] = await context.db.select(
-    `SELECT product_id, name, price, shipping_fee, mall_name, verdicts.level AS verdict_level
-     FROM seller_offers
-     LEFT JOIN verdicts USING (product_id)
-     JOIN products ON products.id = product_id
-     WHERE product_id = $productId AND price = $price AND price_exclusion IS NULL
-       AND checked_at > $freshSince
-     ORDER BY checked_at DESC, shipping_fee LIMIT 1`,
-    { productId, price, freshSince: subMilliseconds(context.clock.now(), OFFER_FRESHNESS_MS) },
-    transaction,
-  );
-  return offer ? describeMallOffer(offer) : null;
-}
+async function fireWatches(context, allWatches, transaction) {
+  const productPrices = uniqBy(allWatches, (watch) => watch.productId).map(getProductPrice);
+  const sellers = await describeSellers(context, productPrices, transaction);
+  // The others stay due, so they fire if a seller that is not silent offers the same price.
+  const watches = allWatches.filter((watch) => sellers.has(watch.productId));
+  await markWatchesChecked(context, watches, transaction);
 
-/** Checks the product's watches against its lowest price, and returns the alerts that it logged. */
-export async function checkWatches(context, productId, transaction) {
-  const watches = await lockDueWatches(context, productId, transaction);
-  if (watches.length === 0) return [];
-  const price = watches[0].currentLowest;
-  const updateWatches = (userIds, columns) =>
-    context.db.PriceWatch.update(columns, { where: { productId, userId: userIds }, transaction });
+  const toDraft = (watch) => draftWatchAlert(sellers.get(watch.productId), watch);
+  const alerts = await logAlerts(context, watches.map(toDraft), transaction);
 
-  const [firingWatches, otherWatches] = partition(watches, (watch) =>
-    shouldFireWatch(watch, price),
-  );
-  await updateWatches(getUserIds(otherWatches), { lastCheckedPrice: price });
-  if (firingWatches.length === 0) return [];
-
-  const content = await describeSeller(context, { productId, price }, transaction);
-  // The watches stay due, so they fire if a seller that is not silent offers the same price.
-  if (!content) return [];
-
-  const matches = firingWatches.map((watch) => describeWatchMatch(watch, price));
-  const alerts = await logAlerts(context, { content, matches }, transaction);
-  await updateWatches(getUserIds(firingWatches), { lastCheckedPrice: price });
-  // A user who already had an alert for this deal was not notified of this price.
-  await updateWatches(getUserIds(alerts), { lastNotifiedPrice: price });
+  // A user who already had an alert for the deal was not notified of this price.
+  const loggedKeys = new Set(alerts.map(getAlertKey));
+  const notifiedRows = watches
+    .filter((watch) => loggedKeys.has(getAlertKey(toDraft(watch))))
+    .map(({ id, currentLowest }) => ({ id, lastNotifiedPrice: currentLowest }));
+  await updateRows(context.db.PriceWatch, notifiedRows, transaction);
   return alerts;
+}
+
+/** Checks the products' watches against their lowest prices, and returns the logged alerts. */
+export async function checkWatches(context, productIds, transaction) {
+  const [firingWatches, otherWatches] = partition(
+    await lockDueWatches(context, productIds, transaction),
+    (watch) => shouldFireWatch(watch, watch.currentLowest),
+  );
+  await markWatchesChecked(context, otherWatches, transaction);
+  return firingWatches.length > 0 ? fireWatches(context, firingWatches, transaction) : [];
 }
 
 /** Finds the watches whose target an outlier price is under. They alert, but do not fire. */

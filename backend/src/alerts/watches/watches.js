@@ -55,7 +55,10 @@ export function saveWatch(context, { userId, product, baselinePrice }) {
     const watch = await findWatch(context, { userId, product }, transaction);
     if (!watch) return createWatch(context, { userId, product, baselinePrice }, transaction);
     if (baselinePrice === undefined) return watch;
-    return watch.update({ baselinePrice, lastNotifiedPrice: null }, { transaction });
+    return watch.update(
+      { baselinePrice, lastNotifiedPrice: null, lastCheckedPrice: product.currentLowest },
+      { transaction },
+    );
   });
 }
 

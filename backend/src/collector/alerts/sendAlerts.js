@@ -1,10 +1,6 @@
 import { chunk, differenceBy, orderBy } from 'es-toolkit';
 import { findAlertableDeals } from '../../alerts/alertableDeals.js';
-import {
-  describeDeal,
-  describeKeywordMatch,
-  describeWatchMatch,
-} from '../../alerts/alertContent.js';
+import { describeDeal, draftKeywordAlert, draftWatchAlert } from '../../alerts/alertContent.js';
 import { claimDigestAlerts, findUserIdsWithDueDigest } from '../../alerts/digests.js';
 import { findMatchingKeywords } from '../../alerts/keywords/matchKeywords.js';
 import { logAlerts } from '../../alerts/logAlerts.js';
@@ -12,7 +8,7 @@ import { checkWatches, findOutlierWatches } from '../../alerts/watches/checkWatc
 import { enqueuePushes } from '../../push/pushQueue.js';
 
 // The first pushes of a large fan-out leave while the remaining users are still being logged.
-const USERS_PER_TRANSACTION = 1000;
+const USERS_PER_TRANSACTION = 250;
 
 /** Commits the alerts that `createAlerts` logs together with the jobs that push them. */
 function commitAlerts(context, createAlerts) {
@@ -33,32 +29,31 @@ async function findNewlyMatchingKeywords(context, deal, matchedVersion) {
   return differenceBy(keywords, earlierKeywords, (keyword) => keyword.userId);
 }
 
-/** Lists the matches in order of precedence: a user's alert names the most specific reason. */
-async function findDealMatches(context, deal, matchedVersion) {
+/** Lists the drafts in order of precedence: a user's alert names the most specific reason. */
+async function draftDealAlerts(context, deal, matchedVersion) {
+  const content = describeDeal(deal);
   const watches = await findOutlierWatches(context, deal);
   const keywords = await findNewlyMatchingKeywords(context, deal, matchedVersion);
+  const longestFirst = orderBy(keywords, [({ text }) => text.length], ['desc']);
   return [
-    ...watches.map((watch) => describeWatchMatch(watch, deal.price)),
-    ...orderBy(keywords, [({ text }) => text.length], ['desc']).map(describeKeywordMatch),
+    ...watches.map((watch) => draftWatchAlert(content, watch)),
+    ...longestFirst.map((keyword) => draftKeywordAlert(content, keyword)),
   ];
 }
 
-export function sendWatchAlerts(context, { productId }) {
-  return commitAlerts(context, (transaction) => checkWatches(context, productId, transaction));
+export function sendWatchAlerts(context, { productIds }) {
+  return commitAlerts(context, (transaction) => checkWatches(context, productIds, transaction));
 }
 
 export async function sendDealAlerts(context, { dealId, matchedVersion }) {
   const [deal] = await findAlertableDeals(context, { id: dealId });
   if (!deal) return;
   // Without this, the order of two jobs would decide between a price alert and a keyword alert.
-  if (deal.productId) await sendWatchAlerts(context, { productId: deal.productId });
+  if (deal.productId) await sendWatchAlerts(context, { productIds: [deal.productId] });
 
-  const content = describeDeal(deal);
-  const allMatches = await findDealMatches(context, deal, matchedVersion);
-  for (const matches of chunk(allMatches, USERS_PER_TRANSACTION)) {
-    await commitAlerts(context, (transaction) =>
-      logAlerts(context, { content, matches }, transaction),
-    );
+  const allDrafts = await draftDealAlerts(context, deal, matchedVersion);
+  for (const drafts of chunk(allDrafts, USERS_PER_TRANSACTION)) {
+    await commitAlerts(context, (transaction) => logAlerts(context, drafts, transaction));
   }
 }
 

@@ -8,7 +8,7 @@ import {
   runAlertJobs,
   setUpFakePushSender,
 } from '../../../test/alerts.js';
-import { observePrices } from '../../../test/prices.js';
+import { createObservedProduct, observePrices } from '../../../test/prices.js';
 import { setUpTestContext } from '../../../test/testContext.js';
 import { enqueueWatchChecks } from '../../alerts/enqueueChecks.js';
 import { resetWatch, saveWatch } from '../../alerts/watches/watches.js';
@@ -101,6 +101,52 @@ describe("a mall's price", () => {
     await postMallPrice(context, product, { price: 110000 });
     await postMallPrice(context, product, { price: 100000 });
     assert.deepEqual(await listAlertedPrices(), [100000]);
+  });
+});
+
+describe('a target that is raised above the current price', () => {
+  it('does not fire for a price change from before the edit', async () => {
+    await postMallPrice(context, product, { price: 110000 });
+    const currentProduct = await findProduct(context, product.id);
+    await saveWatch(context, {
+      userId: watch.userId,
+      product: currentProduct,
+      baselinePrice: 120000,
+    });
+    await postMallPrice(context, product, { price: 110000 });
+    assert.deepEqual(pushes, []);
+  });
+});
+
+describe('two watched products that drop in one batch', () => {
+  let otherProduct;
+  beforeEach(async () => {
+    otherProduct = await createObservedProduct(context, [50000]);
+    await saveWatch(context, { userId: watch.userId, product: otherProduct, baselinePrice: 50000 });
+    await observePrices(context, product, [{ price: 95000 }]);
+    await observePrices(context, otherProduct, [{ price: 45000 }]);
+    await enqueueWatchChecks(context, [product.id, otherProduct.id]);
+  });
+
+  it('share one job', async () => {
+    assert.equal((await db.select('SELECT id FROM graphile_worker.jobs')).length, 1);
+  });
+
+  it('send their watcher a push each', async () => {
+    await runAlertJobs(context);
+    assert.deepEqual(
+      pushes.map(({ data }) => data.url).sort(),
+      [`/products/${product.id}`, `/products/${otherProduct.id}`].sort(),
+    );
+  });
+
+  it('record their own prices as notified', async () => {
+    await runAlertJobs(context);
+    const watches = await db.PriceWatch.findAll({ order: ['baselinePrice'] });
+    assert.deepEqual(
+      watches.map(({ lastNotifiedPrice }) => lastNotifiedPrice),
+      [45000, 95000],
+    );
   });
 });
 

@@ -80,7 +80,7 @@ describe('two workers', () => {
       await saveWatch(context, { userId: user.id, product, baselinePrice: 100000 });
     }
     await observePrices(context, product, [{ price: 95000 }]);
-    await Promise.all(range(4).map(() => sendWatchAlerts(context, { productId: product.id })));
+    await Promise.all(range(4).map(() => sendWatchAlerts(context, { productIds: [product.id] })));
     assert.equal(await db.AlertLog.count(), 10);
   });
 });

@@ -1,6 +1,6 @@
 import { union, uniq } from 'es-toolkit';
 import { upsertRows } from '../../core/bulkWrites.js';
-import { buildIndexedLookup } from './indexedLookup.js';
+import { buildIndexedLookup } from '../../core/indexedLookup.js';
 import { extractNameTerms, extractOfferTerms, MIN_CANDIDATE_WEIGHT } from './indexTerms.js';
 
 // These bound the work for one listing, whatever the size of the catalogue.

@@ -4,7 +4,7 @@ import { describeProduct } from '../describeProduct.js';
 import { findConflict } from '../identity/conflicts.js';
 import { assignProducts } from './assignProducts.js';
 import { indexListings } from './candidateIndex.js';
-import { buildIndexedLookup } from './indexedLookup.js';
+import { buildIndexedLookup } from '../../core/indexedLookup.js';
 
 const indexById = (keys) => new Map(keys.map((key) => [key.id, key]));
 
