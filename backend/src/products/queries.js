@@ -6,6 +6,8 @@ import { createDealListing } from './matching/listings.js';
 
 const MAX_OTHER_PACK_COUNT = 12;
 const MAX_MALL_ITEM_PRODUCT_COUNT = 30;
+// The last value that the database generates for `products.search_rank`.
+const MAX_SEARCH_RANK = 30;
 
 const PRODUCT_COLUMNS =
   'id, name, image_url, category, tags, pack, lowest_ever, lowest_ever_at, current_lowest, tracked';
@@ -53,11 +55,17 @@ export function findOtherPacks({ db }, productId) {
 export async function searchProducts({ db }, { query, limit }) {
   const terms = splitSearchTerms(query);
   if (terms.length === 0) return [];
+  // The index is read one rank at a time until the page is full. OFFSET 0 rules out other plans.
   return db.select(
-    `SELECT ${PRODUCT_COLUMNS} FROM products
-     WHERE search_grams @> $grams::integer[] AND search_text ~ ALL($patterns::text[])
-       AND merged_into_id IS NULL
-     ORDER BY ${PRICED_FIRST}, length(name), id
+    `SELECT ${PRODUCT_COLUMNS}
+     FROM generate_series(0, ${MAX_SEARCH_RANK}) WITH ORDINALITY AS ranks(rank, rank_number),
+     LATERAL (
+       SELECT * FROM products
+       WHERE add_rank_to_grams(search_grams, search_rank) @> add_rank_to_grams($grams, rank)
+       OFFSET 0
+     ) AS product
+     WHERE search_text ~ ALL($patterns::text[]) AND merged_into_id IS NULL
+     ORDER BY rank_number, length(name), id
      LIMIT $limit`,
     { ...buildSearchParameters(terms), limit },
   );

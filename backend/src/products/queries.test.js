@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { calculateUnitPrice } from '@salgak/common/unitPrice';
 import { createDeals } from '../../test/deals.js';
+import { createProduct } from '../../test/prices.js';
 import { buildTitle, createNamedDeals, matchItems } from '../../test/products.js';
 import { setUpTestContext } from '../../test/testContext.js';
+import { extractSearchGrams } from '../core/textSearch.js';
 import {
   findOtherPacks,
   findProduct,
@@ -67,6 +69,20 @@ describe('searchProducts', () => {
     await createProducts(['햇쌀 10kg']);
     await createNamedDeals(context, ['가람솔 찰진 쌀 20kg', '가람솔 찰진 쌀 20kg']);
     assert.deepEqual(await searchNames('쌀', 1), ['가람솔 찰진 쌀 20kg']);
+  });
+
+  it('orders by which prices are known, and then by the length of the name', async () => {
+    const priceSets = [{ currentLowest: 1, lowestEver: 1 }, { lowestEver: 1 }, {}];
+    const products = priceSets.flatMap((prices, index) =>
+      [2, 3, 4, 44, 60, 200].map((length) => ({
+        name: `쌀${index}`.padEnd(length, '가'),
+        searchText: '쌀',
+        searchGrams: extractSearchGrams('쌀'),
+        ...prices,
+      })),
+    );
+    for (const fields of products.toReversed()) await createProduct(context, fields);
+    assert.deepEqual(await searchNames('쌀', 20), listNames(products));
   });
 
   it('finds nothing for a query without terms', async () => {
