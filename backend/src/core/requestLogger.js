@@ -1,14 +1,18 @@
-import pinoHttp from 'pino-http';
-
-/** Logs one line per request. Headers, query strings and bodies hold user data and are omitted. */
+/**
+ * Logs one line per request, health checks apart. Headers, query strings and bodies hold user data
+ * and are omitted. `status` is null if the client left before the answer.
+ */
 export function createRequestLogger({ logger }) {
-  return pinoHttp({
-    logger,
-    wrapSerializers: false,
-    autoLogging: { ignore: (request) => request.url.startsWith('/health/') },
-    serializers: {
-      req: ({ method, originalUrl }) => ({ method, path: originalUrl.split('?')[0] }),
-      res: ({ statusCode }) => ({ statusCode }),
-    },
-  });
+  return (request, response, next) => {
+    const { method, path } = request;
+    if (path.startsWith('/health/')) return next();
+
+    const startMs = performance.now();
+    response.on('close', () => {
+      const status = response.headersSent ? response.statusCode : null;
+      const durationMs = Math.round(performance.now() - startMs);
+      logger.info({ method, path, status, durationMs }, 'request');
+    });
+    next();
+  };
 }
