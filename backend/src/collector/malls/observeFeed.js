@@ -1,5 +1,6 @@
 import { forEachConcurrently } from '../../core/concurrency.js';
 import { THREAD_POOL_CAPACITY } from '../../core/threadPool.js';
+import { dropSupersededRows } from '../../malls/feeds/dropSupersededRows.js';
 import { parseFeed } from '../../malls/feeds/parseFeed.js';
 import { detachMissingItems } from '../../observations/observedItems.js';
 import { downloadFeed } from './downloadFeed.js';
@@ -58,7 +59,8 @@ export async function observeFeed(context, target, abortSignal) {
   const report = new FeedReport(target.feedExtent);
 
   async function* prepareBatches(stream) {
-    const rows = parseFeed(stream, { format, encoding, now: startedAt });
+    const allRows = parseFeed(stream, { format, encoding, now: startedAt });
+    const rows = isSummary ? dropSupersededRows(allRows) : allRows;
     for await (const items of batchItems(rows, target.mallName, report)) {
       abortSignal?.throwIfAborted();
       yield prepareBatch(context, items);

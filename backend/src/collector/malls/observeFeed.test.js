@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { createDeal } from '../../../test/deals.js';
+import { renderTsv } from '../../../test/mallFeeds.js';
 import { setUpObservationTest } from '../../../test/observations.js';
 import { FEED_FORMATS } from '../../malls/feeds/parseFeed.js';
 
@@ -62,6 +63,23 @@ describe('observeFeed', () => {
     malls.removeItem(ramenUrl);
     await observeMalls({ hours: 3 });
     assert.deepEqual(await findPrices(), ['sold_out', 13900, 4900]);
+  });
+
+  it('applies only the last change of an item that a summary feed repeats', async () => {
+    const [waterUrl, ramenUrl] = await observeFirstDay();
+    const water = { id: 1, title: '제주 삼다수 2L 12병', link: waterUrl };
+    const ramen = { id: 2, title: '농심 신라면 120g 20봉', link: ramenUrl };
+    configureFeed(MALL, { isSummary: true });
+    malls.setFeedEditor(MALL, () =>
+      renderTsv(
+        { ...water, price_pc: 9900, class: 'U' },
+        { ...ramen, price_pc: 12900, class: 'U' },
+        { ...water, price_pc: 12500, class: 'U' },
+        { ...ramen, price_pc: 12900, class: 'D' },
+      ),
+    );
+    await observeMalls({ hours: 1 });
+    assert.deepEqual(await findPrices(), [12500, 'sold_out', 4900]);
   });
 
   it("gives a shop's pages the mall name of its feed", async () => {

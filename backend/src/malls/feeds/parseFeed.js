@@ -61,13 +61,14 @@ function parseRow(row, schema) {
   }
 
   const item = createMallItem({ itemKey: buildItemKey(data), ...data, url: data.url.href });
-  return item ? { line: row.line, item } : describeInvalidRow(row, UNUSABLE_ITEM_MESSAGE);
+  if (!item) return describeInvalidRow(row, UNUSABLE_ITEM_MESSAGE);
+  return { line: row.line, id: data.id, item };
 }
 
 /**
  * Parses a product feed from an async iterable of Buffers, in constant memory. Yields
- * `{ line, item }` for each valid row and `{ line, error, itemKey }` for each invalid one. Throws
- * a `FeedError` if the feed is malformed or cut off. `now` decides whether a sale price applies.
+ * `{ line, id, item }` for a valid row and `{ line, error, itemKey }` for an invalid one. Throws a
+ * `FeedError` if the feed is malformed or cut off. `now` decides whether a sale price applies.
  */
 export async function* parseFeed(chunks, { format, encoding = DEFAULT_FEED_ENCODING, now }) {
   const { readRows, createSchema } = FORMATS[format];
