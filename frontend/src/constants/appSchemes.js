@@ -18,13 +18,14 @@ const IDENTITY_SCHEMES = 'ktauthexternalcall tauthlink upluscorporation';
 
 const APP_STORE_SCHEMES = 'itms-apps itms-appss market';
 
-/** The URL schemes of the apps that a page in the in-app browser may open during checkout. */
-export const CHECKOUT_APP_SCHEMES = new Set(
-  [
-    SHOP_SCHEMES,
-    WALLET_SCHEMES,
-    CARD_AND_BANK_SCHEMES,
-    IDENTITY_SCHEMES,
-    APP_STORE_SCHEMES,
-  ].flatMap((schemes) => schemes.trim().split(/\s+/)),
+const toSchemeSet = (...lists) => new Set(lists.flatMap((schemes) => schemes.trim().split(/\s+/)));
+
+/** The apps that a checkout cannot go on without. A page in the in-app browser may open them. */
+export const PAYMENT_APP_SCHEMES = toSchemeSet(
+  WALLET_SCHEMES,
+  CARD_AND_BANK_SCHEMES,
+  IDENTITY_SCHEMES,
 );
+
+/** The apps that pages and their advertisements try to open unasked. They need a confirmation. */
+export const PROMOTED_APP_SCHEMES = toSchemeSet(SHOP_SCHEMES, APP_STORE_SCHEMES);

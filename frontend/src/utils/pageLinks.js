@@ -1,4 +1,4 @@
-import { CHECKOUT_APP_SCHEMES } from '../constants/appSchemes';
+import { PAYMENT_APP_SCHEMES, PROMOTED_APP_SCHEMES } from '../constants/appSchemes';
 
 // React Native's URL class is not a full WHATWG parser, so these are matched directly.
 const WEB_URL = /^https?:\/\/(?:[^/\\?#]*@)?([^/\\?#:\s]+)/i;
@@ -32,9 +32,10 @@ function parseIntentUrl(url) {
   };
 }
 
-/** Returns `{ appUrl, storeUrl }` when `url` opens a shop or payment app, and null otherwise. */
+/** Returns `{ appUrl, storeUrl, needsConfirmation }` for a shop or payment app's `url`, or null. */
 export function parseCheckoutAppLink(url) {
   const link = parseIntentUrl(url) ?? { appUrl: url, storeUrl: null };
   const [scheme] = link.appUrl.toLowerCase().split(':');
-  return CHECKOUT_APP_SCHEMES.has(scheme) ? link : null;
+  if (PAYMENT_APP_SCHEMES.has(scheme)) return { ...link, needsConfirmation: false };
+  return PROMOTED_APP_SCHEMES.has(scheme) ? { ...link, needsConfirmation: true } : null;
 }

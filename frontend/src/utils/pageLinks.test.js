@@ -28,6 +28,7 @@ describe('parseCheckoutAppLink', () => {
     expect(parseCheckoutAppLink('supertoss://pay?id=1')).toEqual({
       appUrl: 'supertoss://pay?id=1',
       storeUrl: null,
+      needsConfirmation: false,
     });
   });
 
@@ -38,6 +39,7 @@ describe('parseCheckoutAppLink', () => {
     expect(parseCheckoutAppLink(url)).toEqual({
       appUrl: 'ispmobile://pay?id=1',
       storeUrl: 'market://details?id=example.card',
+      needsConfirmation: false,
     });
   });
 

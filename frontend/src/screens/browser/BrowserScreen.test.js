@@ -49,6 +49,25 @@ describe('BrowserScreen', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('kakaotalk://pay');
   });
 
+  it.each(['coupang://product?id=1', 'market://details?id=shop.app'])(
+    'does not open %s unasked',
+    async (url) => {
+      await renderBrowser();
+
+      expect(await requestUrl(url)).toBe(false);
+      expect(Linking.openURL).not.toHaveBeenCalled();
+    },
+  );
+
+  it("opens a shop's app once the user confirms", async () => {
+    await renderBrowser();
+    await requestUrl('coupang://product?id=1');
+
+    await userEvent.press(screen.getByRole('button', { name: '앱 열기' }));
+
+    expect(Linking.openURL).toHaveBeenCalledWith('coupang://product?id=1');
+  });
+
   it('says when the payment app is not installed', async () => {
     Linking.openURL.mockRejectedValue(new Error('No handler'));
     await renderBrowser();

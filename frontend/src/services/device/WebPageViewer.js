@@ -1,5 +1,7 @@
 import { useImperativeHandle, useRef } from 'react';
 import { WebView } from 'react-native-webview';
+import { browserStrings } from '../../constants/strings/browser';
+import { showToast } from '../../stores/toastStore';
 import { canLoadInPage, isWebUrl, parseCheckoutAppLink } from '../../utils/pageLinks';
 import { openExternalUrl } from './openExternalUrl';
 
@@ -9,7 +11,14 @@ const ALL_ORIGINS = ['*'];
 
 function openCheckoutApp(url) {
   const link = parseCheckoutAppLink(url);
-  if (link) openExternalUrl(link.appUrl, link.storeUrl);
+  if (!link) return;
+
+  const openApp = () => openExternalUrl(link.appUrl, link.storeUrl);
+  if (link.needsConfirmation) {
+    showToast(browserStrings.confirmOpenApp, { label: browserStrings.openApp, onPress: openApp });
+  } else {
+    openApp();
+  }
 }
 
 function handleRequest({ url }) {
