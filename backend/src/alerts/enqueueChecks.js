@@ -1,14 +1,13 @@
-import { chunk, keyBy, pick } from 'es-toolkit';
+import { countBy, keyBy, pick } from 'es-toolkit';
 import { enqueueJobs } from '../core/jobs.js';
 import { URGENT_PRIORITY } from '../core/urgentJobs.js';
 import { findAlertableDeals } from './alertableDeals.js';
+import { USERS_PER_TRANSACTION } from './lockUsers.js';
 import { findDueWatches, markWatchesChecked } from './watches/checkWatches.js';
 import { shouldFireWatch } from './watches/shouldFireWatch.js';
 
 export const DEAL_ALERTS_JOB = 'send_deal_alerts';
 export const WATCH_ALERTS_JOB = 'send_watch_alerts';
-
-const PRODUCTS_PER_JOB = 50;
 
 /** An edit's job carries the version that has been matched already, if there is one. */
 function buildDealPayload({ deal, previous }) {
@@ -29,6 +28,21 @@ export async function enqueueDealAlerts(context, changes, transaction) {
   await enqueueJobs(context, jobs, transaction);
 }
 
+/** Packs products into jobs by their number of firing watches. A product is never split. */
+function buildWatchJobs(watchCountsByProductId) {
+  const jobs = [];
+  let remainingCount = 0;
+  for (const [productId, watchCount] of Object.entries(watchCountsByProductId)) {
+    if (watchCount > remainingCount) {
+      jobs.push({ name: WATCH_ALERTS_JOB, payload: { productIds: [] } });
+      remainingCount = USERS_PER_TRANSACTION;
+    }
+    jobs.at(-1).payload.productIds.push(productId);
+    remainingCount -= watchCount;
+  }
+  return jobs;
+}
+
 /**
  * Schedules a check of each product whose new `currentLowest` would fire a watch. Most price changes
  * fire none, and their watches are marked as checked at once.
@@ -37,14 +51,9 @@ export async function enqueueWatchChecks(context, productIds, transaction) {
   if (productIds.length === 0) return;
   const watches = await findDueWatches(context, productIds, transaction);
   const firingWatches = watches.filter((watch) => shouldFireWatch(watch, watch.currentLowest));
-  const firingProductIds = new Set(firingWatches.map((watch) => watch.productId));
+  const firingCounts = countBy(firingWatches, (watch) => watch.productId);
 
-  const otherWatches = watches.filter((watch) => !firingProductIds.has(watch.productId));
+  const otherWatches = watches.filter((watch) => !(watch.productId in firingCounts));
   await markWatchesChecked(context, otherWatches, transaction);
-
-  const jobs = chunk([...firingProductIds], PRODUCTS_PER_JOB).map((jobProductIds) => ({
-    name: WATCH_ALERTS_JOB,
-    payload: { productIds: jobProductIds },
-  }));
-  await enqueueJobs(context, jobs, transaction);
+  await enqueueJobs(context, buildWatchJobs(firingCounts), transaction);
 }

@@ -1,3 +1,6 @@
+/** Larger transactions would delay their own first pushes, and other alerts to the same users. */
+export const USERS_PER_TRANSACTION = 250;
+
 /**
  * Locks the users' rows until the transaction ends, and returns the ids and quiet hours of those
  * that still exist. Whatever counts a user's keywords or watches, logs an alert or schedules a

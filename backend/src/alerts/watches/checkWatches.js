@@ -1,4 +1,4 @@
-import { partition, uniqBy } from 'es-toolkit';
+import { intersectionBy, partition, uniqBy } from 'es-toolkit';
 import { Op } from 'sequelize';
 import { updateRows } from '../../core/bulkWrites.js';
 import { buildIndexedLookup } from '../../core/indexedLookup.js';
@@ -7,8 +7,6 @@ import { lockUsers } from '../lockUsers.js';
 import { getAlertKey, logAlerts } from '../logAlerts.js';
 import { describeSellers } from './describeSellers.js';
 import { shouldFireWatch } from './shouldFireWatch.js';
-
-const getUserIds = (rows) => rows.map((row) => row.userId);
 
 /**
  * Loads the watches whose product's `currentLowest` has changed since they were last checked. Most
@@ -35,9 +33,13 @@ export function markWatchesChecked({ db }, watches, transaction) {
 async function lockDueWatches(context, productIds, transaction) {
   const watches = await findDueWatches(context, productIds, transaction);
   if (watches.length === 0) return [];
-  await lockUsers(context, getUserIds(watches), transaction);
-  // Another worker may have checked them while this one waited for the lock.
-  return findDueWatches(context, productIds, transaction);
+  const userIds = watches.map((watch) => watch.userId);
+  await lockUsers(context, userIds, transaction);
+
+  // While this job waited for the lock, another may have checked these watches. A watch that has
+  // become due since then is not locked, and is left to the job of that price change.
+  const dueWatches = await findDueWatches(context, productIds, transaction);
+  return intersectionBy(dueWatches, watches, (watch) => watch.id);
 }
 
 const getProductPrice = ({ productId, currentLowest }) => ({ productId, price: currentLowest });

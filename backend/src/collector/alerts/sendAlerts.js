@@ -3,12 +3,10 @@ import { findAlertableDeals } from '../../alerts/alertableDeals.js';
 import { describeDeal, draftKeywordAlert, draftWatchAlert } from '../../alerts/alertContent.js';
 import { claimDigestAlerts, findUserIdsWithDueDigest } from '../../alerts/digests.js';
 import { findMatchingKeywords } from '../../alerts/keywords/matchKeywords.js';
+import { USERS_PER_TRANSACTION } from '../../alerts/lockUsers.js';
 import { logAlerts } from '../../alerts/logAlerts.js';
 import { checkWatches, findOutlierWatches } from '../../alerts/watches/checkWatches.js';
 import { enqueuePushes } from '../../push/pushQueue.js';
-
-// The first pushes of a large fan-out leave while the remaining users are still being logged.
-const USERS_PER_TRANSACTION = 250;
 
 /** Commits the alerts that `createAlerts` logs together with the jobs that push them. */
 function commitAlerts(context, createAlerts) {

@@ -5,6 +5,7 @@ import { afterEach, describe, it } from 'node:test';
 import { range, uniq } from 'es-toolkit';
 import { AIRPODS_TITLE, createSubscriber, runAlertJobs } from '../../../test/alerts.js';
 import { createDeal, createDeals } from '../../../test/deals.js';
+import { withLockHeld } from '../../../test/locks.js';
 import { createObservedProduct, observePrices } from '../../../test/prices.js';
 import { setUpPushProviders } from '../../../test/pushProviders.js';
 import { setUpTestContext } from '../../../test/testContext.js';
@@ -82,6 +83,28 @@ describe('two workers', () => {
     await observePrices(context, product, [{ price: 95000 }]);
     await Promise.all(range(4).map(() => sendWatchAlerts(context, { productIds: [product.id] })));
     assert.equal(await db.AlertLog.count(), 10);
+  });
+});
+
+describe('a watch job that waits for a user', () => {
+  it('leaves a watch that has become due meanwhile to its own job', async () => {
+    const products = [];
+    for (const user of await subscribeMany(2)) {
+      const product = await createObservedProduct(context, [100000]);
+      await saveWatch(context, { userId: user.id, product, baselinePrice: 100000 });
+      products.push(product);
+    }
+    await observePrices(context, products[0], [{ price: 95000 }]);
+
+    let job;
+    await withLockHeld(context, 'SELECT FROM users FOR UPDATE', async (waitForBlockedSession) => {
+      job = sendWatchAlerts(context, { productIds: products.map(({ id }) => id) });
+      await waitForBlockedSession();
+      await observePrices(context, products[1], [{ price: 95000 }]);
+    });
+    await job;
+    const alerts = await db.select('SELECT product_id FROM alert_logs');
+    assert.deepEqual(alerts, [{ productId: products[0].id }]);
   });
 });
 
