@@ -1,4 +1,5 @@
-import { findOffers, findPricingDeals, lockProducts } from './queries.js';
+import { lockProducts } from '../products/lockProducts.js';
+import { findOffers, findPricingDeals } from './queries.js';
 
 const DERIVED_ROW_QUERIES = {
   verdict: 'SELECT product_id, level, line FROM verdicts',

@@ -1,10 +1,11 @@
 import { compact, groupBy, isEqual, partition, uniq, uniqBy } from 'es-toolkit';
 import { updateRows, upsertRows } from '../../core/bulkWrites.js';
+import { buildIndexedLookup } from '../../core/indexedLookup.js';
 import { describeProduct } from '../describeProduct.js';
 import { findConflict } from '../identity/conflicts.js';
+import { lockProducts } from '../lockProducts.js';
 import { assignProducts } from './assignProducts.js';
 import { indexListings } from './candidateIndex.js';
-import { buildIndexedLookup } from '../../core/indexedLookup.js';
 
 const indexById = (keys) => new Map(keys.map((key) => [key.id, key]));
 
@@ -85,6 +86,8 @@ export async function matchListings(context, listings, transaction) {
     (key) => !isEqual(key, storedKeys.get(key.id)),
   );
   const resolvedDeals = [...catalog.resolvedDeals].map(([id, productId]) => ({ id, productId }));
+  // Renaming some now and pricing all later would lock them out of order.
+  await lockProducts(context, compact(productIds), transaction);
   await saveProducts(context, catalog, transaction);
   await upsertRows(db.ProductKey, changedKeys, transaction);
   await updateRows(db.Deal, resolvedDeals, transaction);
