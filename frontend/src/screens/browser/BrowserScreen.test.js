@@ -49,23 +49,22 @@ describe('BrowserScreen', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('kakaotalk://pay');
   });
 
-  it.each(['coupang://product?id=1', 'market://details?id=shop.app'])(
-    'does not open %s unasked',
-    async (url) => {
+  describe.each(['coupang://product?id=1', 'market://details?id=shop.app'])('for %s', (url) => {
+    it('opens no app unasked', async () => {
       await renderBrowser();
 
       expect(await requestUrl(url)).toBe(false);
       expect(Linking.openURL).not.toHaveBeenCalled();
-    },
-  );
+    });
 
-  it("opens a shop's app once the user confirms", async () => {
-    await renderBrowser();
-    await requestUrl('coupang://product?id=1');
+    it('opens the app once the user confirms', async () => {
+      await renderBrowser();
+      await requestUrl(url);
 
-    await userEvent.press(screen.getByRole('button', { name: '앱 열기' }));
+      await userEvent.press(screen.getByRole('button', { name: '앱 열기' }));
 
-    expect(Linking.openURL).toHaveBeenCalledWith('coupang://product?id=1');
+      expect(Linking.openURL).toHaveBeenCalledWith(url);
+    });
   });
 
   it('says when the payment app is not installed', async () => {
