@@ -3,6 +3,7 @@ export const up = ({ context: transaction }) =>
     DROP INDEX deals_by_product;
 
     -- A product's deals are scattered over the table. This index holds all that pricing reads.
+    -- In return a change of votes writes to every index, but only recent deals have those.
     CREATE INDEX deals_by_product ON deals (product_id, posted_at, sequence)
       INCLUDE (
         id, source_id, cross_post_group_id, status, mall_name, price, foreign_price,

@@ -7,12 +7,13 @@ import { defineModels } from './models.js';
 
 /** Builds the dependencies that every process has. `services` adds to them or replaces them. */
 export function createContext(config, services = {}) {
+  const logger = services.logger ?? createLogger(config);
   return {
     config,
     db: createDatabase(config, defineModels),
-    threadPool: createThreadPool(config, new URL('./thread.js', import.meta.url)),
+    threadPool: createThreadPool({ config, logger }, new URL('./thread.js', import.meta.url)),
     clock: systemClock,
-    logger: services.logger ?? createLogger(config),
+    logger,
     metrics: createMetrics(),
     ...services,
   };

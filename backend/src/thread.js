@@ -4,6 +4,12 @@ import { defineModels } from './models.js';
 
 const db = createDatabase(workerData.databaseConfig, defineModels);
 
+/** The copy of an error keeps its message and stack, but not the driver's error in `parent`. */
+function describeDatabaseError(error) {
+  if (!error.parent?.code) return error;
+  return new Error(`${error.parent.message} (code=${error.parent.code})`, { cause: error });
+}
+
 /** Runs one call of a function that `offloadToThread` has wrapped. */
 export default async function runTask({
   moduleUrl,
@@ -14,5 +20,9 @@ export default async function runTask({
 }) {
   const clock = { now: () => new Date(Date.now() + clockOffsetMs) };
   const taskModule = await import(moduleUrl);
-  return taskModule[exportName]({ config, db, clock }, ...parameters);
+  try {
+    return await taskModule[exportName]({ config, db, clock }, ...parameters);
+  } catch (error) {
+    throw describeDatabaseError(error);
+  }
 }

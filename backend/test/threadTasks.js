@@ -1,4 +1,7 @@
 import { isMainThread } from 'node:worker_threads';
+import { offloadToThread } from '../src/core/threadPool.js';
+
+export const offloadTask = (task) => offloadToThread(import.meta.url, task);
 
 export function isOnMainThread() {
   return isMainThread;

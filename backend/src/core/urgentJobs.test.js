@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { setUpTestContext } from '../../test/testContext.js';
+import { offloadTask, selectRows } from '../../test/threadTasks.js';
 import { waitUntil } from '../../test/waitUntil.js';
 import { enqueueJob } from './jobs.js';
 import { URGENT_PRIORITY, yieldToUrgentJobs } from './urgentJobs.js';
@@ -23,13 +24,14 @@ async function countQueueChecks(test) {
 }
 
 describe('yieldToUrgentJobs', () => {
-  it('keeps checking until a running urgent job has ended', async (test) => {
+  it('delays an offloaded function until a running urgent job has ended', async (test) => {
     await addRunningJob({ priority: URGENT_PRIORITY });
-    const checkCount = countQueueChecks(test);
-    await waitUntil(() => db.select.mock.callCount() > 1);
+    const { mock } = test.mock.method(db, 'select');
+    const visibleJobs = offloadTask(selectRows)(context, 'SELECT id FROM graphile_worker.jobs');
+    await waitUntil(() => mock.callCount() > 1);
 
     await db.execute('DELETE FROM graphile_worker._private_jobs');
-    assert.ok((await checkCount) > 1);
+    assert.deepEqual(await visibleJobs, []);
   });
 
   it('does not wait for an ordinary job', async (test) => {

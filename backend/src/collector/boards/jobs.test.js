@@ -6,6 +6,7 @@ import { runPendingJobs } from '../../../test/jobs.js';
 import { setUpSimulator } from '../../../test/simulator.js';
 import { setUpTestContext } from '../../../test/testContext.js';
 import { BOARD_NAMES } from '../../boards/index.js';
+import { URGENT_PRIORITY } from '../../core/urgentJobs.js';
 import { enqueueSourcePolls } from './jobs.js';
 import { pollSource } from './pollSource.js';
 
@@ -65,5 +66,13 @@ describe('board jobs', () => {
 
     assert.equal((await db.Deal.findByPk(id)).price, 8900);
     assert.equal(pushes.length, 1);
+  });
+});
+
+describe('enqueueSourcePolls', () => {
+  it('marks the polls as urgent, so that bulk work yields to them', async () => {
+    await enqueueSourcePolls(context);
+    const priorities = await db.select('SELECT DISTINCT priority FROM graphile_worker.jobs');
+    assert.deepEqual(priorities, [{ priority: URGENT_PRIORITY }]);
   });
 });

@@ -2,11 +2,11 @@ import { forEachConcurrently } from '../../core/concurrency.js';
 import { THREAD_POOL_CAPACITY } from '../../core/threadPool.js';
 import { dropSupersededRows } from '../../malls/feeds/dropSupersededRows.js';
 import { parseFeed } from '../../malls/feeds/parseFeed.js';
-import { detachMissingItems } from '../../observations/observedItems.js';
 import { downloadFeed } from './downloadFeed.js';
 import { FeedReport } from './feedReport.js';
-import { recordBatchInThread, withdrawOffers } from './recordBatch.js';
+import { recordBatchInThread } from './recordBatch.js';
 import { prepareBatch } from './storeItems.js';
+import { withdrawMissingItems } from './withdrawMissingItems.js';
 
 export const FEED_BATCH_SIZE = 200;
 const MAX_BATCH_SIZE = 1000;
@@ -25,27 +25,6 @@ async function* batchItems(rows, mallName, report) {
     items.push({ mallName, ...row.item });
   }
   if (items.length > 0) yield items;
-}
-
-async function withdrawMissingItems(context, { feedId, since }, report) {
-  const criteria = {
-    feedId,
-    since,
-    keptItemKeys: [...report.invalidItemKeys],
-    limit: FEED_BATCH_SIZE,
-  };
-  async function withdrawBatch(transaction) {
-    const rows = await detachMissingItems(context, criteria, transaction);
-    const offers = rows.filter((row) => row.productId !== null);
-    await withdrawOffers(context, offers, transaction);
-    return { hasMore: rows.length === FEED_BATCH_SIZE, offerCount: offers.length };
-  }
-
-  let batch;
-  do {
-    batch = await context.db.runTransaction(withdrawBatch);
-    report.addCounts({ 'sold-out': batch.offerCount });
-  } while (batch.hasMore);
 }
 
 /**
@@ -73,7 +52,8 @@ export async function observeFeed(context, target, abortSignal) {
   );
 
   if (!isSummary && !report.isPossiblyCutOff()) {
-    await withdrawMissingItems(context, { feedId, since: startedAt }, report);
+    const criteria = { feedId, since: startedAt, keptItemKeys: [...report.invalidItemKeys] };
+    report.addCounts({ 'sold-out': await withdrawMissingItems(context, criteria) });
   }
   const error = report.rowErrors.join('\n') || undefined;
   return { counts: report.counts, feedExtent: report.extent, error };

@@ -1,7 +1,10 @@
 // Bounds the memory. A longer feed is handled in parts, which are still applied in order.
 const MAX_BUFFERED_ROW_COUNT = 50_000;
 
-/** A summary feed can list each change of an item. Of those rows, this yields only the last. */
+/**
+ * A summary feed can list each change of an item. Of those rows, this yields only the last. If the
+ * feed is cut off, the buffered rows are discarded, since the lost part may supersede them.
+ */
 export async function* dropSupersededRows(rows) {
   let rowsById = new Map();
   for await (const row of rows) {
