@@ -1,5 +1,4 @@
 import { limitAsync, once } from 'es-toolkit';
-import { Piscina } from 'piscina';
 import { yieldToUrgentJobs } from './urgentJobs.js';
 
 const THREAD_COUNT = 2;
@@ -27,7 +26,9 @@ export const THREAD_POOL_CAPACITY = THREAD_COUNT * TASKS_PER_THREAD;
  */
 export function createThreadPool({ config, logger }, entryUrl) {
   const workerData = { databaseConfig: { ...config, DATABASE_POOL_SIZE: TASKS_PER_THREAD } };
-  const getPool = once(() => {
+  const getPool = once(async () => {
+    // The API and the command line start no thread, so they need not load the library.
+    const { Piscina } = await import('piscina');
     const pool = new Piscina({ ...POOL_OPTIONS, filename: entryUrl.href, workerData });
     // A thread failed outside a task. This rejects the tasks that were waiting for it to start.
     return pool.on('error', (error) => {
@@ -37,9 +38,10 @@ export function createThreadPool({ config, logger }, entryUrl) {
   });
 
   async function runTask(context, task) {
+    const pool = await getPool();
     await yieldToUrgentJobs(context);
     const clockOffsetMs = context.clock.now() - Date.now();
-    return getPool().run({ config: context.config, clockOffsetMs, ...task });
+    return pool.run({ config: context.config, clockOffsetMs, ...task });
   }
 
   return { runTask: limitAsync(runTask, THREAD_POOL_CAPACITY) };
