@@ -51,13 +51,13 @@ async function fireWatches(context, allWatches, transaction) {
   const watches = allWatches.filter((watch) => sellers.has(watch.productId));
   await markWatchesChecked(context, watches, transaction);
 
-  const toDraft = (watch) => draftWatchAlert(sellers.get(watch.productId), watch);
-  const alerts = await logAlerts(context, watches.map(toDraft), transaction);
+  const drafts = watches.map((watch) => draftWatchAlert(sellers.get(watch.productId), watch));
+  const alerts = await logAlerts(context, drafts, transaction);
 
   // A user who already had an alert for the deal was not notified of this price.
   const loggedKeys = new Set(alerts.map(getAlertKey));
   const notifiedRows = watches
-    .filter((watch) => loggedKeys.has(getAlertKey(toDraft(watch))))
+    .filter((watch, index) => loggedKeys.has(getAlertKey(drafts[index])))
     .map(({ id, currentLowest }) => ({ id, lastNotifiedPrice: currentLowest }));
   await updateRows(context.db.PriceWatch, notifiedRows, transaction);
   return alerts;
